@@ -1,0 +1,3 @@
+import type { CatalogExercise } from '../types';
+
+export const BALANCE_EXERCISES: CatalogExercise[] = [];

@@ -1,0 +1,3 @@
+import type { CatalogExercise } from '../types';
+
+export const CRAWL_EXERCISES: CatalogExercise[] = [];

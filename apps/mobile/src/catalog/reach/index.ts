@@ -1,0 +1,3 @@
+import type { CatalogExercise } from '../types';
+
+export const REACH_EXERCISES: CatalogExercise[] = [];

@@ -20,7 +20,10 @@ export {
   createPosterScene,
   createScene,
   drawFrame,
+  paintFrame,
   renderSvg,
+  type Framing,
+  type PaintedShape,
   type Scene,
 } from './scene';
 export { DARK_THEME, LIGHT_THEME, getFill, type Theme } from './theme';

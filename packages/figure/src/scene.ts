@@ -42,7 +42,9 @@ function getRange(points: Vector[], axis: keyof Vector) {
   return { min, max, center: (min + max) / 2, size: max - min };
 }
 
-export function createScene(exercise: FigureAnimation): Scene {
+export type Framing = 'square' | 'circle';
+
+export function createScene(exercise: FigureAnimation, framing: Framing = 'square'): Scene {
   const timeline = compileTimeline(exercise),
     camera = createCamera(exercise.cameraYaw);
   const times = timeline.segments.map(segment => segment.startSeconds);
@@ -72,7 +74,12 @@ export function createScene(exercise: FigureAnimation): Scene {
     projected.push(createVector(floorX.center + sign * (radiusX - 6), floorY.center, 0));
   const rangeX = getRange(projected, 'x'),
     rangeY = getRange(projected, 'y');
-  const size = Math.max(MIN_VIEW_SIZE, Math.max(rangeX.size, rangeY.size) + 2 * MARGIN);
+  const extent =
+    framing === 'square'
+      ? Math.max(rangeX.size, rangeY.size)
+      : 2 *
+        Math.max(...projected.map(({ x, y }) => Math.hypot(x - rangeX.center, y - rangeY.center)));
+  const size = Math.max(MIN_VIEW_SIZE, extent + 2 * MARGIN);
   const viewBox = [rangeX.center - size / 2, -rangeY.center - size / 2, size, size]
     .map(value => Math.round(value * UNITS_PER_CM))
     .join(' ');
@@ -80,11 +87,14 @@ export function createScene(exercise: FigureAnimation): Scene {
 }
 
 /** Scene of the poster keyframe alone, cropped to that pose, for thumbnails and stills. */
-export const createPosterScene = (exercise: FigureAnimation): Scene =>
-  createScene({
-    ...exercise,
-    keyframes: [{ pose: exercise.keyframes[exercise.posterIndex].pose }],
-  });
+export const createPosterScene = (exercise: FigureAnimation, framing?: Framing): Scene =>
+  createScene(
+    {
+      ...exercise,
+      keyframes: [{ pose: exercise.keyframes[exercise.posterIndex].pose }],
+    },
+    framing,
+  );
 
 export const drawFrame = (scene: Scene, seconds: number): Shape[] => [
   scene.floor,
@@ -97,3 +107,11 @@ export function renderSvg(scene: Scene, seconds: number, theme: Theme, size = 28
   );
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="${scene.viewBox}">${paths.join('')}</svg>`;
 }
+
+export type PaintedShape = { path: string; fill: string };
+
+export const paintFrame = (scene: Scene, seconds: number, theme: Theme): PaintedShape[] =>
+  drawFrame(scene, seconds).map(({ path, material, shade }) => ({
+    path,
+    fill: getFill(theme, material, shade),
+  }));

@@ -1,0 +1,117 @@
+import type { Cue } from '@/domain/workout/types';
+import type { WorkoutRuntime } from '@/services/workout-runtime/types';
+import {
+  createCuePlayback,
+  type CuePlayback,
+  type PlaybackSettings,
+  type VoiceServices,
+} from './cuePlayback';
+import { canInterrupt, getMaxDelayMs } from './cuePolicy';
+import { getCueDurationMs } from './cueSources';
+
+export type CoachServices = VoiceServices & { workoutRuntime: WorkoutRuntime };
+export type CoachSettings = PlaybackSettings & { duckingOn: boolean };
+
+export type Coach = {
+  getCueDurationMs: (key: string) => number;
+  /** Queues the cues that are due now, in order. */
+  enqueueCues: (cues: readonly Cue[]) => void;
+  /** Call on every tick with the time since the previous one, before `enqueueCues`. */
+  advanceClock: (elapsedMs: number) => void;
+  /** Stops the current cue, empties the queue and ends ducking. */
+  silence: () => void;
+  /** Ducking changes immediately, and the volume with the next cue. */
+  updateAudio: (audio: Pick<CoachSettings, 'volume' | 'duckingOn'>) => void;
+  isIdle: () => boolean;
+  release: () => void;
+};
+
+type QueuedCue = { key: string; dueMs: number };
+type ActiveCue = { key: string; startMs: number; playback: CuePlayback };
+
+/**
+ * Lets the music fade and Bluetooth earbuds wake before the first syllable. Every cue has the
+ * same delay, so the countdown keeps its rhythm.
+ */
+const LEAD_IN_MS = 200;
+/** Bridges the pauses between the counts, so that the music does not pump. */
+const DUCKING_HOLD_MS = 800;
+
+/** Plays cues one at a time. Its only clock is `advanceClock`: timers stop on a locked phone. */
+export function createCoach(services: CoachServices, initialSettings: CoachSettings): Coach {
+  let settings = initialSettings;
+  let clockMs = 0;
+  let queue: QueuedCue[] = [];
+  let activeCue: ActiveCue | null = null;
+  let duckingHoldEndMs = 0;
+  let isDucking = false;
+
+  const isIdle = (): boolean => activeCue === null && queue.length === 0;
+
+  function syncDucking(): void {
+    const shouldDuck = settings.duckingOn && (!isIdle() || clockMs < duckingHoldEndMs);
+    if (shouldDuck === isDucking) return;
+    isDucking = shouldDuck;
+    if (shouldDuck) services.workoutRuntime.beginDucking();
+    else services.workoutRuntime.endDucking();
+  }
+
+  function endActiveCue(): void {
+    if (!activeCue) return;
+    activeCue.playback.stopPlayback();
+    activeCue = null;
+    duckingHoldEndMs = clockMs + DUCKING_HOLD_MS;
+  }
+
+  function startCue(cue: QueuedCue): void {
+    endActiveCue();
+    queue = queue.filter(queuedCue => queuedCue !== cue);
+    const playback = createCuePlayback(services, settings, cue.key);
+    activeCue = { key: cue.key, startMs: clockMs, playback };
+    playback.startPlayback(() => {
+      endActiveCue();
+      playNextCue();
+    });
+  }
+
+  function playNextCue(): void {
+    queue = queue.filter(cue => clockMs - cue.dueMs <= getMaxDelayMs(cue.key));
+    const nextCue = queue.find(
+      cue => cue.dueMs <= clockMs && (!activeCue || canInterrupt(cue.key, activeCue.key)),
+    );
+    if (nextCue) startCue(nextCue);
+  }
+
+  function silence(): void {
+    queue = [];
+    endActiveCue();
+    duckingHoldEndMs = clockMs;
+    syncDucking();
+  }
+
+  return {
+    getCueDurationMs: key => getCueDurationMs(settings, key),
+    enqueueCues(cues) {
+      queue.push(...cues.map(({ key }) => ({ key, dueMs: clockMs + LEAD_IN_MS })));
+      syncDucking();
+    },
+    advanceClock(elapsedMs) {
+      clockMs += elapsedMs;
+      if (activeCue && clockMs >= activeCue.startMs + activeCue.playback.getTimeoutMs()) {
+        endActiveCue();
+      }
+      playNextCue();
+      syncDucking();
+    },
+    silence,
+    updateAudio({ volume, duckingOn }) {
+      settings = { ...settings, volume, duckingOn };
+      syncDucking();
+    },
+    isIdle,
+    release() {
+      silence();
+      services.clipPlayer.releasePlayer();
+    },
+  };
+}

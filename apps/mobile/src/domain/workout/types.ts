@@ -1,4 +1,5 @@
-import type { Exercise } from '../exercise';
+import type { Exercise, Pattern } from '../exercise';
+import type { GeneratorState } from '../generator/generator';
 
 export const WORKOUT_KINDS = ['quick', 'beginner', 'advanced', 'infinite', 'custom'] as const;
 export type WorkoutKind = (typeof WORKOUT_KINDS)[number];
@@ -51,3 +52,49 @@ export type Cue = {
   startMs: number;
   durationMs: number;
 };
+
+/** The lengths of an exercise's phases. Each side of a sided exercise lasts `workMs`. */
+export type ExerciseTiming = { workMs: number; switchMs: number };
+
+/** Where the exercises come from: a generator, or the steps of a custom workout. */
+export type ExerciseSource =
+  | { type: 'generated'; durationMs: number | null; timing: Timing; generator: GeneratorState }
+  | Pick<CustomPlan, 'type' | 'steps' | 'rounds'>;
+
+/** The position in the workout, without the voice. */
+export type WorkoutProgress = {
+  source: ExerciseSource;
+  /** `null` for an infinite workout. A skip shortens a custom workout. */
+  totalMs: number | null;
+  /** Keeps its identity until the phase ends or its exercise is swapped. */
+  phase: Phase;
+  /** Timing of the latest exercise whose work began. */
+  exerciseTiming: ExerciseTiming;
+  /** The first exercise whose work has not begun; `null` during the last one. */
+  nextExercise: Exercise | null;
+  /** Exercises whose work began. Both sides count once. */
+  exerciseCount: number;
+  /** The distinct patterns of those exercises, in order of first use. */
+  patterns: readonly Pattern[];
+  /** The 1-based round of `phase.exercise` in a custom workout, otherwise `null`. */
+  round: number | null;
+};
+
+/** Records when the name of the workout's exercise with this 0-based index is complete. */
+export type Announcement = { exerciseIndex: number; endMs: number };
+
+export type WorkoutState = WorkoutProgress & {
+  seed: number;
+  voiceSettings: VoiceSettings;
+  activeMs: number;
+  isFinished: boolean;
+  /** The cues of the current phase that are not yet due, in order. */
+  pendingCues: readonly Cue[];
+  /** Spoken or scheduled names of the current and the next exercise. */
+  announcements: readonly Announcement[];
+  /** Shoutouts that have become due. */
+  shoutoutCount: number;
+};
+
+/** The new state, and the cues that became due, in order. */
+export type WorkoutUpdate = { state: WorkoutState; cues: readonly Cue[] };

@@ -1,0 +1,2 @@
+export const PRESS_DURATION_MS = 120;
+export const TRANSITION_DURATION_MS = 200;

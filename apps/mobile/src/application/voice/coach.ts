@@ -6,7 +6,7 @@ import {
   type PlaybackSettings,
   type VoiceServices,
 } from './cuePlayback';
-import { canInterrupt, getMaxDelayMs } from './cuePolicy';
+import { canInterrupt, getMaxDelayMs, supersedesCue } from './cuePolicy';
 import { getCueDurationMs } from './cueSources';
 
 export type CoachServices = VoiceServices & { workoutRuntime: WorkoutRuntime };
@@ -92,7 +92,10 @@ export function createCoach(services: CoachServices, initialSettings: CoachSetti
   return {
     getCueDurationMs: key => getCueDurationMs(settings, key),
     enqueueCues(cues) {
-      queue.push(...cues.map(({ key }) => ({ key, dueMs: clockMs + LEAD_IN_MS })));
+      for (const { key } of cues) {
+        queue = queue.filter(queuedCue => !supersedesCue(key, queuedCue.key));
+        queue.push({ key, dueMs: clockMs + LEAD_IN_MS });
+      }
       syncDucking();
     },
     advanceClock(elapsedMs) {

@@ -25,6 +25,11 @@ export function getMaxDelayMs(key: string): number {
   return POLICIES[getCueKind(key)].maxDelayMs;
 }
 
+/** Returns whether cue `key` makes the still waiting cue `earlierKey` pointless. */
+export function supersedesCue(key: string, earlierKey: string): boolean {
+  return canInterrupt(key, earlierKey) && ['count', 'hint'].includes(getCueKind(earlierKey));
+}
+
 /** Returns whether cue `key` stops cue `otherKey` instead of waiting for it. */
 export function canInterrupt(key: string, otherKey: string): boolean {
   return POLICIES[getCueKind(key)].interrupts.includes(getCueKind(otherKey));

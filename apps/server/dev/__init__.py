@@ -1,0 +1,1 @@
+"""Development tooling. Production never imports this package."""

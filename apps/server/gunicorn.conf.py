@@ -1,0 +1,5 @@
+"""gunicorn reads this file from the working directory. WEB_CONCURRENCY sets the worker count."""
+
+# With threads, a request that waits for the SMTP server does not block its worker.
+worker_class = "gthread"
+threads = 4

@@ -1,0 +1,1 @@
+"""The Repless HTTP API."""

@@ -1,0 +1,1 @@
+"""Sign-in with e-mailed one-time codes, and Bearer tokens."""

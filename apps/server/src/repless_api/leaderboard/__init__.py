@@ -1,0 +1,1 @@
+"""Scores and ranks, derived from the uploaded sessions."""

@@ -1,0 +1,1 @@
+"""Upload of finished workout sessions."""

@@ -1,0 +1,203 @@
+import {
+  QUADRUPED,
+  SIDE_LYING,
+  SUPINE,
+  aimLimb,
+  extendPose,
+  mirrorPose,
+  plantFoot,
+  reachTo,
+} from '@repless/figure';
+import type { CatalogExercise } from '../types';
+
+const bridgeTop = extendPose(SUPINE, { y: 10.5, pitch: -118, curl: 8, headNod: 32 });
+
+const gluteBridge: CatalogExercise = {
+  id: 'glute_bridge',
+  pattern: 'brace',
+  level: 'both',
+  sided: false,
+  minSec: 10,
+  posture: 'floor',
+  tags: ['hinge', 'warmup', 'cooldown'],
+  animation: {
+    cameraYaw: 8,
+    posterIndex: 1,
+    keyframes: [{ pose: SUPINE }, { pose: bridgeTop, holdSeconds: 0.6 }],
+  },
+};
+
+const singleLegGluteBridge: CatalogExercise = {
+  id: 'single_leg_glute_bridge',
+  pattern: 'brace',
+  level: 'advanced',
+  sided: true,
+  minSec: 10,
+  posture: 'floor',
+  tags: ['hinge'],
+  animation: {
+    cameraYaw: 8,
+    posterIndex: 1,
+    keyframes: [
+      { pose: extendPose(SUPINE, { leftLeg: aimLimb(48) }) },
+      { pose: extendPose(bridgeTop, { leftLeg: aimLimb(2) }), holdSeconds: 0.5 },
+    ],
+  },
+};
+
+const bridgeKneeLift = extendPose(bridgeTop, { rightLeg: aimLimb(66, { bend: 90 }) });
+const gluteBridgeMarch: CatalogExercise = {
+  id: 'glute_bridge_march',
+  pattern: 'brace',
+  level: 'both',
+  sided: false,
+  minSec: 15,
+  posture: 'floor',
+  tags: ['hinge'],
+  animation: {
+    cameraYaw: 10,
+    posterIndex: 1,
+    keyframes: [bridgeTop, bridgeKneeLift, bridgeTop, mirrorPose(bridgeKneeLift)].map(pose => ({
+      pose,
+      moveSeconds: 0.8,
+    })),
+  },
+};
+
+const SOLES_TOGETHER = {
+  leftLeg: plantFoot(56, 1, { turn: -90, heel: -70, edge: -70, flare: 42 }),
+  rightLeg: plantFoot(56, 1, { turn: -90, heel: -70, edge: 70, flare: 42 }),
+};
+const frogPump: CatalogExercise = {
+  id: 'frog_pump',
+  pattern: 'brace',
+  level: 'both',
+  sided: false,
+  minSec: 10,
+  posture: 'floor',
+  tags: ['hinge'],
+  animation: {
+    cameraYaw: 34,
+    posterIndex: 1,
+    keyframes: [
+      extendPose(SUPINE, SOLES_TOGETHER),
+      extendPose(bridgeTop, { pitch: -115, headNod: 30, ...SOLES_TOGETHER }),
+    ].map(pose => ({ pose, moveSeconds: 0.65 })),
+  },
+};
+
+const kneeHover = extendPose(QUADRUPED, { rightLeg: aimLimb(72, { bend: 96, endAngle: 40 }) });
+
+const donkeyKick: CatalogExercise = {
+  id: 'donkey_kick',
+  pattern: 'brace',
+  level: 'both',
+  sided: true,
+  minSec: 10,
+  posture: 'floor',
+  tags: ['wristLoad', 'kneeLoad'],
+  animation: {
+    cameraYaw: 10,
+    posterIndex: 1,
+    keyframes: [
+      { pose: kneeHover },
+      {
+        pose: extendPose(QUADRUPED, { rightLeg: aimLimb(-8, { bend: 88, endAngle: 0 }) }),
+        moveSeconds: 0.8,
+        holdSeconds: 0.4,
+      },
+    ],
+  },
+};
+
+const fireHydrant: CatalogExercise = {
+  id: 'fire_hydrant',
+  pattern: 'brace',
+  level: 'both',
+  sided: true,
+  minSec: 10,
+  posture: 'floor',
+  tags: ['wristLoad', 'kneeLoad'],
+  animation: {
+    cameraYaw: -50,
+    posterIndex: 1,
+    keyframes: [
+      { pose: kneeHover },
+      {
+        pose: extendPose(QUADRUPED, {
+          rightLeg: aimLimb(78, { spread: 88, rotation: 14, bend: 92, endAngle: 40 }),
+        }),
+        moveSeconds: 0.8,
+        holdSeconds: 0.4,
+      },
+    ],
+  },
+};
+
+const HAND_ON_TOP_HIP = reachTo(2, -27, 24, 75);
+
+const clamshellClosed = extendPose(SIDE_LYING, {
+  rightArm: HAND_ON_TOP_HIP,
+  leftLeg: plantFoot(-66, -12, { heel: 88, edge: 90, turn: -25, flare: -8 }),
+  rightLeg: reachTo(0, -58, 13, 2),
+});
+const clamshell: CatalogExercise = {
+  id: 'clamshell',
+  pattern: 'brace',
+  level: 'both',
+  sided: true,
+  minSec: 15,
+  posture: 'floor',
+  tags: [],
+  animation: {
+    cameraYaw: -20,
+    posterIndex: 1,
+    keyframes: [
+      { pose: clamshellClosed },
+      {
+        pose: extendPose(clamshellClosed, { rightLeg: reachTo(0, -58, 13, 60) }),
+        holdSeconds: 0.4,
+      },
+    ],
+  },
+};
+
+const sideLyingLegRaise: CatalogExercise = {
+  id: 'side_lying_leg_raise',
+  pattern: 'brace',
+  level: 'both',
+  sided: true,
+  minSec: 10,
+  posture: 'floor',
+  tags: [],
+  animation: {
+    cameraYaw: 0,
+    posterIndex: 1,
+    keyframes: [
+      {
+        pose: extendPose(SIDE_LYING, {
+          rightArm: HAND_ON_TOP_HIP,
+          rightLeg: aimLimb(0, { spread: 9 }),
+        }),
+        moveSeconds: 1.2,
+      },
+      {
+        pose: extendPose(SIDE_LYING, {
+          rightArm: HAND_ON_TOP_HIP,
+          rightLeg: aimLimb(0, { spread: 46 }),
+        }),
+      },
+    ],
+  },
+};
+
+export const GLUTE_EXERCISES: CatalogExercise[] = [
+  gluteBridge,
+  singleLegGluteBridge,
+  gluteBridgeMarch,
+  frogPump,
+  donkeyKick,
+  fireHydrant,
+  clamshell,
+  sideLyingLegRaise,
+];

@@ -30,10 +30,12 @@ type QueuedCue = { key: string; dueMs: number };
 type ActiveCue = { key: string; startMs: number; playback: CuePlayback };
 
 /**
- * Lets the music fade and Bluetooth earbuds wake before the first syllable. Every cue has the
- * same delay, so the countdown keeps its rhythm.
+ * Lets the music fade before the first syllable. Every cue has the same delay, so the countdown
+ * keeps its rhythm.
  */
 const LEAD_IN_MS = 200;
+/** The runtime opens the audio output at start and on resume. Bluetooth earbuds wake up later. */
+const OUTPUT_WAKE_UP_MS = 400;
 /** Bridges the pauses between the counts, so that the music does not pump. */
 const DUCKING_HOLD_MS = 800;
 
@@ -43,6 +45,7 @@ export function createCoach(services: CoachServices, initialSettings: CoachSetti
   let clockMs = 0;
   let queue: QueuedCue[] = [];
   let activeCue: ActiveCue | null = null;
+  let outputReadyMs = OUTPUT_WAKE_UP_MS;
   let duckingHoldEndMs = 0;
   let isDucking = false;
 
@@ -85,6 +88,7 @@ export function createCoach(services: CoachServices, initialSettings: CoachSetti
   function silence(): void {
     queue = [];
     endActiveCue();
+    outputReadyMs = clockMs + OUTPUT_WAKE_UP_MS;
     duckingHoldEndMs = clockMs;
     syncDucking();
   }
@@ -94,7 +98,7 @@ export function createCoach(services: CoachServices, initialSettings: CoachSetti
     enqueueCues(cues) {
       for (const { key } of cues) {
         queue = queue.filter(queuedCue => !supersedesCue(key, queuedCue.key));
-        queue.push({ key, dueMs: clockMs + LEAD_IN_MS });
+        queue.push({ key, dueMs: Math.max(clockMs + LEAD_IN_MS, outputReadyMs) });
       }
       syncDucking();
     },

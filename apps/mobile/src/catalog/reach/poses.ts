@@ -1,0 +1,43 @@
+import {
+  STANDING,
+  aimLimb,
+  extendPose,
+  mirrorPose,
+  plantFoot,
+  reachTo,
+  type Keyframe,
+  type Limb,
+  type Pose,
+} from '@repless/figure';
+
+export const HANDS_ON_HIPS = reachTo(2, -33, 18, 75);
+
+export const SHOULDER_WIDTH_STANCE = extendPose(STANDING, {
+  y: 94,
+  legs: plantFoot(10, 20, { turn: 10, bend: 8 }),
+});
+
+/** Flat back and soft knees, with the arms hanging below the shoulders. */
+export const HIP_HINGE = extendPose(STANDING, {
+  x: -20,
+  y: 89,
+  pitch: 60,
+  curl: -8,
+  headNod: -6,
+  arms: aimLimb(58, { bend: 10 }),
+  legs: plantFoot(10, 14, { turn: 8, bend: 30 }),
+});
+
+/** Arm moved sideways in the plane of the trunk: `spread` 90 is level with the shoulder. */
+export function aimArmSideways(spread: number, bend = 5): Limb {
+  return aimLimb(0, { spread, bend, rotation: 88, endAngle: 0 });
+}
+
+export function createKeyframes(poses: Pose[], timing: Omit<Keyframe, 'pose'>): Keyframe[] {
+  return poses.map(pose => ({ pose, ...timing }));
+}
+
+/** Alternates between `pose` and its mirror image. */
+export function createAlternatingKeyframes(pose: Pose, timing: Omit<Keyframe, 'pose'>): Keyframe[] {
+  return createKeyframes([pose, mirrorPose(pose)], timing);
+}

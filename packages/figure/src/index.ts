@@ -1,30 +1,9 @@
-export * from './base-poses';
-export {
-  aimLimb,
-  extendPose,
-  mirrorPose,
-  plantFoot,
-  plantForearm,
-  plantKnee,
-  plantPalm,
-  reachTo,
-  type FigureAnimation,
-  type Keyframe,
-  type Limb,
-  type Pose,
-  type PoseOverride,
-} from './pose';
-export type { Shape } from './figure';
-export {
-  SHAPE_COUNT,
-  createPosterScene,
-  createScene,
-  drawFrame,
-  paintFrame,
-  renderSvg,
-  type Framing,
-  type PaintedShape,
-  type Scene,
-} from './scene';
-export { DARK_THEME, LIGHT_THEME, getFill, type Theme } from './theme';
-export { formatViolation, validateAnimation } from './validation';
+export * from './authoring/basePoses';
+export * from './authoring/limbBuilders';
+export * from './authoring/poseBuilders';
+export type { FigureAnimation, Keyframe, Limb, Pose, PoseOverride } from './authoring/types';
+export { DARK_THEME, LIGHT_THEME, type Theme } from './drawing/theme';
+export { getTransitionSeconds } from './motion/timeline';
+export { paintFrame, renderSvg, type PaintedShape } from './scene/paintFrame';
+export { createPosterScene, createScene, type Framing, type Scene } from './scene/scene';
+export { formatViolation, validateAnimation } from './validation/validateAnimation';

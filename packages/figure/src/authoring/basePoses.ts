@@ -1,13 +1,7 @@
 /** Named starting poses. Exercises override only the fields that differ. */
-import {
-  aimLimb,
-  extendPose,
-  plantFoot,
-  plantForearm,
-  plantKnee,
-  plantPalm,
-  type Pose,
-} from './pose';
+import { aimLimb, plantFoot, plantForearm, plantKnee, plantPalm } from './limbBuilders';
+import { extendPose } from './poseBuilders';
+import type { Pose } from './types';
 
 export const STANDING: Pose = {
   origin: 'pelvis',

@@ -1,6 +1,6 @@
 /** Authoring format. Lengths are in cm and angles in degrees. */
 
-/** Limb defined by joint angles relative to the trunk. All zeros: straight, parallel to the spine, toward the feet. */
+/** Joint angles relative to the trunk. With all zeros the limb is straight and points at the feet. */
 export type FreeLimb = {
   kind: 'free';
   /** Flexion: 90 is straight ahead of the trunk, 180 is overhead. */
@@ -15,7 +15,7 @@ export type FreeLimb = {
   endAngle: number;
 };
 
-/** Wrist or ankle target relative to the shoulder centre or pelvis, in the trunk frame. */
+/** Wrist or ankle target relative to the shoulder centre or pelvis, along the trunk's axes. */
 export type ReachLimb = {
   kind: 'reach';
   forward: number;
@@ -24,12 +24,13 @@ export type ReachLimb = {
   flare: number;
 };
 
-/** Limb in contact with the floor. `outward` is the distance from the centre line toward the limb's own side. */
+/** Limb in contact with the floor. */
 export type ContactLimb = {
   kind: 'contact';
-  /** The point at (`x`, `outward`): wrist for palm, elbow for forearm, ball of the foot for foot, knee for knee. */
+  /** Selects the point at (`x`, `outward`): the wrist, elbow, ball of the foot or knee. */
   surface: 'palm' | 'forearm' | 'foot' | 'knee';
   x: number;
+  /** Distance from the centre line toward the limb's own side. */
   outward: number;
   /** Height of the supporting surface, e.g. a foot stacked on the other foot. */
   height: number;
@@ -62,21 +63,28 @@ export type TrunkPose = {
   turn: number;
   /** Spine flexion: positive rounds the back, negative arches it. */
   curl: number;
+  /** Lateral flexion of the spine toward the right. */
   sideBend: number;
+  /** Rotation of the shoulders toward the right, relative to the pelvis. */
   twist: number;
+  /** Positive lowers the chin. */
   headNod: number;
+  /** Positive looks toward the right. */
   headTurn: number;
   /** 0 is an open hand, 1 is a fist. Planted hands are always open. */
   grip: number;
 };
 
-export type Pose = TrunkPose & Record<LimbName, Limb> & { origin: 'pelvis' | 'shoulders' };
+/** The point of the trunk that `x`, `y` and `z` position. */
+export type Origin = 'pelvis' | 'shoulders';
+export type Pose = TrunkPose & Record<LimbName, Limb> & { origin: Origin };
 export type PoseOverride = Partial<Pose> & { arms?: Limb; legs?: Limb };
 
 export type Keyframe = {
   pose: Pose;
   /** Duration of the transition into this keyframe. */
   moveSeconds?: number;
+  /** 0 passes through the pose without stopping; a long hold breathes. */
   holdSeconds?: number;
   /** Peak height of a jump during the transition into this keyframe. */
   jumpHeight?: number;
@@ -89,72 +97,3 @@ export type FigureAnimation = {
   /** Index of the keyframe used as the still image. */
   posterIndex: number;
 };
-
-type ContactOptions = Partial<Omit<ContactLimb, 'kind' | 'surface' | 'x' | 'outward'>>;
-
-export function aimLimb(
-  swing: number,
-  options: Partial<Omit<FreeLimb, 'kind' | 'swing'>> = {},
-): FreeLimb {
-  return { kind: 'free', swing, spread: 0, bend: 5, rotation: 0, endAngle: 20, ...options };
-}
-
-export function reachTo(forward: number, up: number, outward: number, flare = 0): ReachLimb {
-  return { kind: 'reach', forward, up, outward, flare };
-}
-
-function createContact(
-  surface: ContactLimb['surface'],
-  x: number,
-  outward: number,
-  options: ContactOptions,
-): ContactLimb {
-  return {
-    kind: 'contact',
-    surface,
-    x,
-    outward,
-    height: 0,
-    turn: 0,
-    heel: 0,
-    edge: 0,
-    flare: 0,
-    ...options,
-  };
-}
-export const plantPalm = (x: number, outward: number, options: ContactOptions = {}) =>
-  createContact('palm', x, outward, options);
-export const plantForearm = (x: number, outward: number, options: ContactOptions = {}) =>
-  createContact('forearm', x, outward, options);
-export const plantFoot = (x: number, outward: number, options: ContactOptions = {}) =>
-  createContact('foot', x, outward, options);
-export const plantKnee = (x: number, outward: number, options: ContactOptions = {}) =>
-  createContact('knee', x, outward, { heel: 158, ...options });
-
-export function extendPose(base: Pose, { arms, legs, ...override }: PoseOverride): Pose {
-  return {
-    ...base,
-    ...(arms && { leftArm: arms, rightArm: arms }),
-    ...(legs && { leftLeg: legs, rightLeg: legs }),
-    ...override,
-  };
-}
-
-/** Reflects `pose` through the plane z = 0, for exercises that alternate sides within one loop. */
-export function mirrorPose(pose: Pose): Pose {
-  const mirrorLimb = (limb: Limb): Limb =>
-    limb.kind === 'contact' ? { ...limb, edge: -limb.edge } : limb;
-  return {
-    ...pose,
-    z: -pose.z,
-    lean: -pose.lean,
-    turn: -pose.turn,
-    sideBend: -pose.sideBend,
-    twist: -pose.twist,
-    headTurn: -pose.headTurn,
-    leftArm: mirrorLimb(pose.rightArm),
-    rightArm: mirrorLimb(pose.leftArm),
-    leftLeg: mirrorLimb(pose.rightLeg),
-    rightLeg: mirrorLimb(pose.leftLeg),
-  };
-}

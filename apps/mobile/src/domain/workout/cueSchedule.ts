@@ -53,17 +53,18 @@ function completeSchedule(
   timeline: CueTimeline,
   announcementMs: number | null,
 ): WorkoutState {
-  const shoutoutMs = getNextShoutoutMs(state);
-  const isShoutoutOverdue = timeline.fromMs - shoutoutMs >= MAX_SHOUTOUT_WAIT_MS;
-  const addShoutout = (): unknown =>
-    timeline.addInFirstGap([getNextShoutoutKey(state)], shoutoutMs);
-
+  const isShoutoutOverdue = timeline.fromMs - getNextShoutoutMs(state) >= MAX_SHOUTOUT_WAIT_MS;
   const names = addNames(timeline, state, announcementMs, isShoutoutOverdue);
-  if (isShoutoutOverdue) addShoutout();
-  addCountdown(timeline, state.phase);
-  if (!isShoutoutOverdue && shoutoutMs < timeline.untilMs) addShoutout();
-  for (const { exercise, cue } of names)
+  if (isShoutoutOverdue) {
+    addShoutout(timeline, state);
+    addCountdown(timeline, state.phase);
+  } else {
+    addCountdown(timeline, state.phase);
+    addShoutout(timeline, state);
+  }
+  for (const { exercise, cue } of names) {
     timeline.addAt([getFormCueKey(exercise)], getReleaseMs(cue));
+  }
   addHalfway(timeline, state.phase);
 
   const announcements = names.map(({ exerciseIndex, cue }) => ({
@@ -97,6 +98,10 @@ function addCountdown(timeline: CueTimeline, phase: Phase): void {
   for (let count = COUNTDOWN_SEC; count > 0; count--) {
     addUnlessPast(timeline, `count_${count}`, getEndMs(phase) - count * MS_PER_SEC);
   }
+}
+
+function addShoutout(timeline: CueTimeline, state: WorkoutState): void {
+  timeline.addInFirstGap([getNextShoutoutKey(state)], getNextShoutoutMs(state));
 }
 
 function addHalfway(timeline: CueTimeline, phase: Phase): void {

@@ -3,7 +3,7 @@ import { createFinishCues, schedulePhaseCues, scheduleSwapCues } from './cueSche
 import { createProgress, enterNextPhase } from './phases';
 import { isShoutout } from './shoutouts';
 import { createSource } from './source';
-import { canReplaceNextExercise, replaceNextExercise } from './swap';
+import { applySwap, findSwapTarget } from './swap';
 import { getEndMs, MS_PER_SEC } from './timing';
 import type { VoiceSettings, WorkoutPlan, WorkoutState, WorkoutUpdate } from './types';
 
@@ -56,14 +56,15 @@ export function skipPhase(state: WorkoutState): WorkoutUpdate {
 }
 
 export function canSwapNextExercise(state: WorkoutState): boolean {
-  return canReplaceNextExercise(state);
+  return findSwapTarget(state) !== null;
 }
 
 /** Replaces `nextExercise` and announces the new one. Does nothing unless `canSwapNextExercise`. */
 export function swapNextExercise(state: WorkoutState): WorkoutUpdate {
-  const progress = replaceNextExercise(state);
-  if (progress === null) return { state, cues: [] };
-  return takeDueCues(scheduleSwapCues({ ...state, ...progress }, getCommandMs(state)));
+  const target = findSwapTarget(state);
+  if (target === null) return { state, cues: [] };
+  const swapped = { ...state, ...applySwap(state, target) };
+  return takeDueCues(scheduleSwapCues(swapped, getCommandMs(state)));
 }
 
 /** Rounds to whole milliseconds, which keeps the sums of phase lengths exact. */

@@ -8,12 +8,12 @@ import {
   MS_PER_SEC,
   QUICK_START_SEC,
 } from './timing';
-import type { ExerciseTiming, Timing } from './types';
+import type { ExerciseTiming, GeneratedSource } from './types';
 
 const MIN_CLOSING_WORK_SEC = 15;
 const MAX_CLOSING_EXTENSION_SEC = 15;
 
-type TimeBudget = { durationMs: number | null; timing: Timing };
+type TimeBudget = Pick<GeneratedSource, 'durationMs' | 'timing'>;
 
 /** Describes the slot of the exercise with `exerciseIndex`, whose work starts at `startMs`. */
 export function getSlot(budget: TimeBudget, exerciseIndex: number, startMs: number): Slot {

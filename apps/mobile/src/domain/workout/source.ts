@@ -80,9 +80,6 @@ export function getRound(source: ExerciseSource, exerciseIndex: number): number 
   return source.type === 'custom' ? Math.floor(exerciseIndex / source.steps.length) + 1 : null;
 }
 
-function getStep(
-  { steps }: Pick<CustomPlan, 'steps'>,
-  exerciseIndex: number,
-): CustomPlan['steps'][number] {
+function getStep({ steps }: CustomPlan, exerciseIndex: number): CustomPlan['steps'][number] {
   return steps[exerciseIndex % steps.length];
 }

@@ -1,22 +1,26 @@
+import type { Exercise } from '../exercise';
 import { hasReplacement, pickReplacement } from '../generator/generator';
+import type { Slot } from '../generator/rules';
 import { getFirstSide, getNextWorkStartMs, isPreparing } from './phases';
 import { getSlot } from './slots';
-import type { WorkoutProgress } from './types';
+import type { GeneratedSource, WorkoutProgress } from './types';
 
-export function canReplaceNextExercise(progress: WorkoutProgress): boolean {
-  const { source, nextExercise, exerciseCount } = progress;
-  if (source.type !== 'generated' || nextExercise === null) return false;
+type SwapTarget = { source: GeneratedSource; slot: Slot; rejected: Exercise };
+
+/** Returns `null` in a custom workout, during the last exercise, or without a replacement. */
+export function findSwapTarget(progress: WorkoutProgress): SwapTarget | null {
+  const { source, nextExercise: rejected, exerciseCount } = progress;
+  if (source.type !== 'generated' || rejected === null) return null;
   const slot = getSlot(source, exerciseCount, getNextWorkStartMs(progress));
-  return hasReplacement(source.generator, slot, nextExercise);
+  return hasReplacement(source.generator, slot, rejected) ? { source, slot, rejected } : null;
 }
 
-/** Returns `null` in a custom workout, during the last exercise, or without an eligible one. */
-export function replaceNextExercise(progress: WorkoutProgress): WorkoutProgress | null {
-  const { source, phase, nextExercise, exerciseCount } = progress;
-  if (source.type !== 'generated' || nextExercise === null) return null;
-  const slot = getSlot(source, exerciseCount, getNextWorkStartMs(progress));
-  if (!hasReplacement(source.generator, slot, nextExercise)) return null;
-  const { exercise, generator } = pickReplacement(source.generator, slot, nextExercise);
+export function applySwap(
+  progress: WorkoutProgress,
+  { source, slot, rejected }: SwapTarget,
+): WorkoutProgress {
+  const { phase } = progress;
+  const { exercise, generator } = pickReplacement(source.generator, slot, rejected);
   return {
     ...progress,
     source: { ...source, generator },

@@ -56,10 +56,15 @@ export type Cue = {
 /** The lengths of an exercise's phases. Each side of a sided exercise lasts `workMs`. */
 export type ExerciseTiming = { workMs: number; switchMs: number };
 
+export type GeneratedSource = {
+  type: 'generated';
+  durationMs: number | null;
+  timing: Timing;
+  generator: GeneratorState;
+};
+
 /** Where the exercises come from: a generator, or the steps of a custom workout. */
-export type ExerciseSource =
-  | { type: 'generated'; durationMs: number | null; timing: Timing; generator: GeneratorState }
-  | Pick<CustomPlan, 'type' | 'steps' | 'rounds'>;
+export type ExerciseSource = GeneratedSource | CustomPlan;
 
 /** The position in the workout, without the voice. */
 export type WorkoutProgress = {

@@ -1,71 +1,184 @@
 /**
- * Validates exercises and renders contact sheets: one row per exercise, with its thumbnail, each
- * keyframe and each transition midpoint.
+ * Validates exercises and renders contact sheets of their thumbnails, keyframes and transition
+ * midpoints. With --catalog it writes the poster sheet of the docs instead.
  *
- * Usage: npm run render-exercise-sheets -w @repless/mobile -- <pattern> [exercise id ...]
+ * Usage: npm run render-exercise-sheets -w @repless/mobile -- [pattern [exercise id ...] | --catalog]
  */
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { dirname, join, resolve } from 'node:path';
+import { parseArgs } from 'node:util';
 import {
   LIGHT_THEME,
   createPosterScene,
   createScene,
   formatViolation,
+  getTransitionSeconds,
   renderSvg,
   validateAnimation,
+  type Scene,
 } from '@repless/figure';
 import { Resvg } from '@resvg/resvg-js';
+import { EXERCISES } from '@/catalog';
 import type { CatalogExercise } from '@/catalog/types';
+import { PATTERNS } from '@/domain/exercise';
+import EXERCISE_TEXTS from '@/i18n/locales/en/exercises.json';
 
-const OUTPUT_DIRECTORY = resolve(__dirname, '../../../.artifacts/exercise-sheets');
-const CELL_SIZE = 180;
-const THUMBNAIL_SIZE = 56;
-const FRAME_COLUMN_COUNT = 8;
-const ROWS_PER_SHEET = 6;
+/** SVG markup that starts at the origin. */
+type Block = { markup: string; height: number };
 
-const translateSvg = (x: number, y: number, content: string): string =>
-  `<g transform="translate(${x} ${y})">${content}</g>`;
+const REPOSITORY_DIRECTORY = resolve(__dirname, '../../..');
+const SHEET_DIRECTORY = join(REPOSITORY_DIRECTORY, '.artifacts/exercise-sheets');
+const CATALOG_PATH = join(REPOSITORY_DIRECTORY, 'docs/images/catalog.png');
+const FONT_PATH = require.resolve('@expo-google-fonts/onest/500Medium/Onest_500Medium.ttf');
 
-function renderRow({ id, animation }: CatalogExercise): string {
-  const scene = createScene(animation);
-  const { segments } = scene.timeline;
-  const includesMidpoints = segments.length * 2 <= FRAME_COLUMN_COUNT;
-  const times = segments.flatMap(({ startSeconds, holdSeconds, exitSeconds }) =>
-    includesMidpoints ? [startSeconds, startSeconds + holdSeconds + exitSeconds / 2] : startSeconds,
-  );
-  const frames = times.map((seconds, index) =>
-    translateSvg(80 + index * CELL_SIZE, 0, renderSvg(scene, seconds, LIGHT_THEME, CELL_SIZE)),
-  );
-  const thumbnail = renderSvg(createPosterScene(animation), 0, LIGHT_THEME, THUMBNAIL_SIZE);
-  const label = `<text x="6" y="16" font-family="DejaVu Sans" font-size="14">${id}</text>`;
-  return label + translateSvg(10, 60, thumbnail) + frames.join('');
+const EXERCISES_PER_SHEET = 6;
+const MIDPOINT_PROGRESS = 0.5;
+const MARGIN = 12;
+const HEADING = { fontSize: 16, height: 26 };
+const THUMBNAIL = { size: 56, columnWidth: 80 };
+const FRAME_GRID = { columnCount: 8, cellWidth: 180, cellHeight: 180 };
+const POSTER_GRID = { columnCount: 18, cellWidth: 104, cellHeight: 118 };
+const POSTER = { size: 84, fontSize: 10, lineHeight: 12, maxLineLength: 19 };
+
+function translate(x: number, y: number, markup: string): string {
+  return `<g transform="translate(${x} ${y})">${markup}</g>`;
 }
 
-async function main(): Promise<void> {
-  const [pattern, ...ids] = process.argv.slice(2);
-  const catalogModule = (await import(`../src/catalog/${pattern}`)) as Record<
-    string,
-    CatalogExercise[]
-  >;
-  const exercises = catalogModule[`${pattern.toUpperCase()}_EXERCISES`].filter(
-    ({ id }) => ids.length === 0 || ids.includes(id),
+function renderText(text: string, fontSize: number, anchor: 'start' | 'middle'): string {
+  const escapedText = text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
+  return `<text y="${fontSize}" font-size="${fontSize}" text-anchor="${anchor}">${escapedText}</text>`;
+}
+
+function renderHeading(text: string): Block {
+  return { markup: renderText(text, HEADING.fontSize, 'start'), height: HEADING.height };
+}
+
+function renderPoster({ animation }: CatalogExercise, size: number): string {
+  return renderSvg(createPosterScene(animation), 0, LIGHT_THEME, size);
+}
+
+function layOutGrid(
+  cells: string[],
+  { columnCount, cellWidth, cellHeight }: typeof FRAME_GRID,
+): Block {
+  const positionedCells = cells.map((cell, index) =>
+    translate(
+      (index % columnCount) * cellWidth,
+      Math.floor(index / columnCount) * cellHeight,
+      cell,
+    ),
   );
+  return {
+    markup: positionedCells.join(''),
+    height: Math.ceil(cells.length / columnCount) * cellHeight,
+  };
+}
+
+function stackBlocks(blocks: Block[]): Block {
+  return blocks.reduce(
+    (stack, { markup, height }) => ({
+      markup: stack.markup + translate(0, stack.height, markup),
+      height: stack.height + height,
+    }),
+    { markup: '', height: 0 },
+  );
+}
+
+function writePng(path: string, contentWidth: number, { markup, height }: Block): void {
+  const size = `width="${contentWidth + 2 * MARGIN}" height="${height + 2 * MARGIN}"`;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" ${size}>${translate(MARGIN, MARGIN, markup)}</svg>`;
+  const font = { fontFiles: [FONT_PATH], loadSystemFonts: false };
+  mkdirSync(dirname(path), { recursive: true });
+  writeFileSync(path, new Resvg(svg, { background: 'white', font }).render().asPng());
+  console.log(path);
+}
+
+function getReviewTimes({ timeline }: Scene): number[] {
+  return timeline.segments.flatMap(segment => [
+    segment.startSeconds,
+    getTransitionSeconds(segment, MIDPOINT_PROGRESS),
+  ]);
+}
+
+function renderReview(exercise: CatalogExercise): Block {
+  const scene = createScene(exercise.animation);
+  const frames = getReviewTimes(scene).map(seconds =>
+    renderSvg(scene, seconds, LIGHT_THEME, FRAME_GRID.cellWidth),
+  );
+  const { markup, height } = layOutGrid(frames, FRAME_GRID);
+  const body = renderPoster(exercise, THUMBNAIL.size) + translate(THUMBNAIL.columnWidth, 0, markup);
+  return stackBlocks([renderHeading(exercise.id), { markup: body, height }]);
+}
+
+function writeReviewSheets(pattern: string, exercises: CatalogExercise[]): void {
+  const width = THUMBNAIL.columnWidth + FRAME_GRID.columnCount * FRAME_GRID.cellWidth;
+  for (let start = 0; start < exercises.length; start += EXERCISES_PER_SHEET) {
+    const reviews = exercises.slice(start, start + EXERCISES_PER_SHEET).map(renderReview);
+    const fileName = `${pattern}-${start / EXERCISES_PER_SHEET + 1}.png`;
+    writePng(join(SHEET_DIRECTORY, fileName), width, stackBlocks(reviews));
+  }
+}
+
+function wrapText(text: string, maxLineLength: number): string[] {
+  return text.match(new RegExp(`\\S.{0,${maxLineLength - 1}}(?=\\s|$)|\\S+`, 'g')) ?? [];
+}
+
+function renderLabelledPoster(exercise: CatalogExercise): string {
+  const texts: Record<string, { name: string }> = EXERCISE_TEXTS;
+  const centerX = POSTER_GRID.cellWidth / 2;
+  const lines = wrapText(texts[exercise.id].name, POSTER.maxLineLength).map((line, index) =>
+    translate(
+      centerX,
+      POSTER.size + index * POSTER.lineHeight,
+      renderText(line, POSTER.fontSize, 'middle'),
+    ),
+  );
+  return (
+    translate(centerX - POSTER.size / 2, 0, renderPoster(exercise, POSTER.size)) + lines.join('')
+  );
+}
+
+function selectExercises(pattern: string, ids: string[] = []): CatalogExercise[] {
+  return EXERCISES.filter(
+    exercise => exercise.pattern === pattern && (ids.length === 0 || ids.includes(exercise.id)),
+  );
+}
+
+function writeCatalogSheet(): void {
+  const sections = PATTERNS.flatMap(pattern => {
+    const posters = selectExercises(pattern).map(renderLabelledPoster);
+    return [renderHeading(`${pattern} (${posters.length})`), layOutGrid(posters, POSTER_GRID)];
+  });
+  writePng(CATALOG_PATH, POSTER_GRID.columnCount * POSTER_GRID.cellWidth, stackBlocks(sections));
+}
+
+function reportError(message: string): void {
+  console.log(message);
+  process.exitCode = 1;
+}
+
+function reviewPattern(pattern: string, ids: string[]): void {
+  const exercises = selectExercises(pattern, ids);
+  const unknownIds = ids.filter(id => !exercises.some(exercise => exercise.id === id));
+  for (const id of unknownIds) reportError(`Unknown exercise id "${id}" in pattern "${pattern}"`);
   for (const { id, animation } of exercises) {
-    for (const violation of validateAnimation(animation)) {
-      console.log(`${id}: ${formatViolation(violation)}`);
-      process.exitCode = 1;
-    }
+    for (const violation of validateAnimation(animation))
+      reportError(`${id}: ${formatViolation(violation)}`);
   }
-  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  for (let start = 0; start < exercises.length; start += ROWS_PER_SHEET) {
-    const rows = exercises
-      .slice(start, start + ROWS_PER_SHEET)
-      .map((exercise, index) => translateSvg(0, index * CELL_SIZE, renderRow(exercise)));
-    const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${80 + FRAME_COLUMN_COUNT * CELL_SIZE}" height="${rows.length * CELL_SIZE}">${rows.join('')}</svg>`;
-    const path = join(OUTPUT_DIRECTORY, `${pattern}-${start / ROWS_PER_SHEET + 1}.png`);
-    writeFileSync(path, new Resvg(svg, { background: 'white' }).render().asPng());
-    console.log(path);
-  }
+  writeReviewSheets(pattern, exercises);
 }
 
-void main();
+function main(): void {
+  const { values, positionals } = parseArgs({
+    options: { catalog: { type: 'boolean' } },
+    allowPositionals: true,
+  });
+  if (values.catalog) return writeCatalogSheet();
+  const [requestedPattern, ...ids] = positionals;
+  const patterns = PATTERNS.filter(pattern => !requestedPattern || pattern === requestedPattern);
+  if (patterns.length === 0)
+    reportError(`Unknown pattern "${requestedPattern}"; expected one of ${PATTERNS.join(', ')}`);
+  for (const pattern of patterns) reviewPattern(pattern, ids);
+}
+
+main();

@@ -3,6 +3,7 @@
 import hashlib
 import hmac
 
+import jwt
 from flask import current_app
 
 
@@ -19,5 +20,5 @@ def hash_code(email: str, code: str) -> bytes:
     return compute_hmac(f"code:{code}:{email}")
 
 
-def derive_token_key() -> bytes:
-    return compute_hmac("token-key")
+def derive_token_key() -> jwt.Key:
+    return jwt.Key.from_secret(compute_hmac("token-key"), "HS256")

@@ -16,7 +16,6 @@ from repless_api.database import db
 from repless_api.errors import UnauthorizedError
 
 TOKEN_LIFETIME = timedelta(days=365)
-TOKEN_ALGORITHM = "HS256"
 
 
 def issue_token(user_id: UUID, now: datetime) -> str:
@@ -25,7 +24,7 @@ def issue_token(user_id: UUID, now: datetime) -> str:
     db.session.add(token)
     db.session.flush()
     claims = {"jti": str(token.id), "sub": str(user_id), "exp": token.expires_at}
-    return jwt.encode(claims, derive_token_key(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, derive_token_key())
 
 
 def authenticate_request() -> AuthToken:
@@ -34,10 +33,7 @@ def authenticate_request() -> AuthToken:
         raise UnauthorizedError
     try:
         claims = jwt.decode(
-            authorization.token,
-            derive_token_key(),
-            algorithms=[TOKEN_ALGORITHM],
-            options={"require": ["jti", "exp"]},
+            authorization.token, derive_token_key(), options={"require": ["jti", "exp"]}
         )
     except jwt.InvalidTokenError:
         raise UnauthorizedError from None

@@ -8,7 +8,7 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
-import { LANGUAGES } from '@/i18n/languages';
+import { LANGUAGES } from '../src/i18n/languages';
 
 const APP_DIRECTORY = resolve(__dirname, '..');
 const NODE_MODULES_DIRECTORY = resolve(APP_DIRECTORY, '../../node_modules');

@@ -48,11 +48,14 @@ export function createCoach(services: CoachServices, initialSettings: CoachSetti
   let outputReadyMs = OUTPUT_WAKE_UP_MS;
   let duckingHoldEndMs = 0;
   let isDucking = false;
+  // A skip can queue cues while the runtime is paused, and a paused runtime does not duck.
+  let isClockRunning = false;
 
   const isIdle = (): boolean => activeCue === null && queue.length === 0;
 
   function syncDucking(): void {
-    const shouldDuck = settings.duckingOn && (!isIdle() || clockMs < duckingHoldEndMs);
+    const isSpeaking = !isIdle() || clockMs < duckingHoldEndMs;
+    const shouldDuck = settings.duckingOn && isClockRunning && isSpeaking;
     if (shouldDuck === isDucking) return;
     isDucking = shouldDuck;
     if (shouldDuck) services.workoutRuntime.beginDucking();
@@ -90,6 +93,7 @@ export function createCoach(services: CoachServices, initialSettings: CoachSetti
     endActiveCue();
     outputReadyMs = clockMs + OUTPUT_WAKE_UP_MS;
     duckingHoldEndMs = clockMs;
+    isClockRunning = false;
     syncDucking();
   }
 
@@ -104,6 +108,7 @@ export function createCoach(services: CoachServices, initialSettings: CoachSetti
     },
     advanceClock(elapsedMs) {
       clockMs += elapsedMs;
+      isClockRunning = true;
       if (activeCue && clockMs >= activeCue.startMs + activeCue.playback.getTimeoutMs()) {
         endActiveCue();
       }

@@ -5,13 +5,14 @@ import type { LimbName } from '../authoring/types';
 import type { Basis } from '../math/basis';
 
 const FINGERTIP_RADIUS = 1;
-/** The toe is left out, because it flexes. */
-const RIGID_FOOT_HULL = [...SOLE_HULL, ...SHOE_HULL];
+/** One side of the symmetric shoe. The toe is left out, because it flexes. */
+const RIGID_FOOT_HULL = [...SOLE_HULL, ...SHOE_HULL].filter(({ right }) => right > 0);
 
 function getAnkleClearance({ forward, up, right }: Basis): number {
+  const sideTilt = Math.abs(right.y);
   let lowestHeight = 0;
   for (const vertex of RIGID_FOOT_HULL) {
-    const height = forward.y * vertex.forward + up.y * vertex.up + right.y * vertex.right;
+    const height = forward.y * vertex.forward + up.y * vertex.up - sideTilt * vertex.right;
     if (height < lowestHeight) lowestHeight = height;
   }
   return -lowestHeight;

@@ -48,31 +48,38 @@ function createConstraint(
 function relaxPlacement(placement: Placement, constraints: Constraint[]): number {
   const cos = Math.cos(placement.pitchRadians);
   const sin = Math.sin(placement.pitchRadians);
-  const sum = { x: 0, y: 0, z: 0, pitchArc: 0, count: 0 };
+  const { x, y, z } = placement;
+  let sumX = 0;
+  let sumY = 0;
+  let sumZ = 0;
+  let sumPitchArc = 0;
+  let violatedCount = 0;
   for (let index = 0; index < constraints.length; index++) {
     const { rootOffset, anchor, length, isExact } = constraints[index];
     const rootX = rootOffset.x * cos + rootOffset.y * sin;
     const rootY = rootOffset.y * cos - rootOffset.x * sin;
-    const deltaX = placement.x + rootX - anchor.x;
-    const deltaY = placement.y + rootY - anchor.y;
-    const deltaZ = placement.z + rootOffset.z - anchor.z;
+    const deltaX = x + rootX - anchor.x;
+    const deltaY = y + rootY - anchor.y;
+    const deltaZ = z + rootOffset.z - anchor.z;
     const distance = Math.sqrt(deltaX * deltaX + deltaY * deltaY + deltaZ * deltaZ);
     const error = length - distance;
     if (error > -LENGTH_TOLERANCE && (!isExact || error < LENGTH_TOLERANCE)) continue;
     const pitchGradient = (deltaX * rootY - deltaY * rootX) / distance / PITCH_LEVER;
     const correction = error / (1 + pitchGradient * pitchGradient);
-    sum.x += (correction * deltaX) / distance;
-    sum.y += (correction * deltaY) / distance;
-    sum.z += (correction * deltaZ) / distance;
-    sum.pitchArc += correction * pitchGradient;
-    sum.count += 1;
+    sumX += (correction * deltaX) / distance;
+    sumY += (correction * deltaY) / distance;
+    sumZ += (correction * deltaZ) / distance;
+    sumPitchArc += correction * pitchGradient;
+    violatedCount += 1;
   }
-  if (sum.count === 0) return 0;
-  placement.x += sum.x / sum.count;
-  placement.y += sum.y / sum.count;
-  placement.z += sum.z / sum.count;
-  placement.pitchRadians += sum.pitchArc / PITCH_LEVER / sum.count;
-  return Math.hypot(sum.x, sum.y, sum.z, sum.pitchArc) / sum.count;
+  if (violatedCount === 0) return 0;
+  placement.x += sumX / violatedCount;
+  placement.y += sumY / violatedCount;
+  placement.z += sumZ / violatedCount;
+  placement.pitchRadians += sumPitchArc / PITCH_LEVER / violatedCount;
+  return (
+    Math.sqrt(sumX * sumX + sumY * sumY + sumZ * sumZ + sumPitchArc * sumPitchArc) / violatedCount
+  );
 }
 
 export function solveTrunk(

@@ -17,9 +17,10 @@ type ShapeSlotProps = { frame: SharedValue<FigureFrame>; index: number };
 function ShapeSlot({ frame, index }: ShapeSlotProps) {
   const animatedProps = useAnimatedProps(() => {
     const { path, fill } = frame.get()[index];
-    return { d: path, fill };
+    return { d: path, color: fill };
   });
-  return <AnimatedPath animatedProps={animatedProps} />;
+  // react-native-svg applies an animated `color` on every platform, but ignores `fill` in browsers.
+  return <AnimatedPath fill="currentColor" animatedProps={animatedProps} />;
 }
 
 type FramePlaybackProps = {

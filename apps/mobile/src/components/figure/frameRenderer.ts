@@ -14,13 +14,13 @@ export type FigureFrame = PaintedShape[];
 export type FrameRenderer = {
   getScene: () => Scene;
   isComplete: () => boolean;
-  /** Returns the frames that follow the previous chunk. The first call only creates the scene. */
+  /** Returns the frames that follow the previous chunk. A call that has to create the scene returns none. */
   renderChunk: () => FigureFrame[];
 };
 
 const FRAMES_PER_SECOND = 30;
 /** Bounds a loop to about 4 MB of path data; a longer loop gets a lower frame rate. */
-export const MAX_FRAME_COUNT = 360;
+const MAX_FRAME_COUNT = 360;
 /** Leaves most of a 16 ms display frame for the last frame's overrun and for other work. */
 const CHUNK_BUDGET_MS = 5;
 
@@ -47,9 +47,10 @@ export function createFrameRenderer(
     const deadlineMs = performance.now() + CHUNK_BUDGET_MS;
     const frameSeconds = scene.timeline.durationSeconds / getFrameCount(scene);
     const frames: FigureFrame[] = [];
-    while (!isComplete() && performance.now() < deadlineMs) {
+    while (!isComplete()) {
       frames.push(paintFrame(scene, frameIndex * frameSeconds, theme));
       frameIndex += 1;
+      if (performance.now() >= deadlineMs) break;
     }
     return frames;
   }

@@ -15,7 +15,7 @@ function runSimulations(args: string[]): void {
     const report = simulateWorkout({ ...options, seed: options.seed + index });
     if (options.audioPath !== null) {
       // npm runs the script in the workspace directory and stores its own in INIT_CWD.
-      const outputPath = resolve(process.env.INIT_CWD ?? '', options.audioPath);
+      const outputPath = resolve(String(process.env.INIT_CWD ?? ''), options.audioPath);
       writeAudioFile(report.cues, options.language, outputPath);
     }
     console.log(JSON.stringify(report));

@@ -4,7 +4,7 @@ import { createHistory, recordExercise, type PickHistory } from './history';
 import { createRandomGenerator, drawWeightedItem } from './random';
 import { applyRules, listPrimaryRules, listSecondaryRules, type Slot } from './rules';
 
-const SAME_POSTURE_WEIGHT = 8;
+const SAME_POSTURE_WEIGHT = 6;
 const FAVOURITE_WEIGHT = 3;
 
 export type GeneratorOptions = {

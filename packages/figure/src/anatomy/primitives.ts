@@ -5,7 +5,7 @@ import type { Offset } from '../math/basis';
 export type Ellipsoid = { center: Offset; radii: Offset; pitch?: number };
 
 /** Elliptical section of a limb at `fraction` of the bone's length, shifted forward by `shift`. */
-export type BoneSection = {
+type BoneSection = {
   fraction: number;
   sagittalRadius: number;
   lateralRadius: number;

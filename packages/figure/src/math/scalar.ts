@@ -9,7 +9,7 @@ export function lerp(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }
 
-export type Ramp = { zeroAt: number; oneAt: number };
+type Ramp = { zeroAt: number; oneAt: number };
 
 /** Maps `value` linearly from `ramp` to the range 0 to 1, and clamps it. */
 export function applyRamp(value: number, { zeroAt, oneAt }: Ramp): number {

@@ -5,7 +5,7 @@ import { clamp } from '../math/scalar';
 export type Easing = { startSlope: number; endSlope: number };
 
 /** One value during one transition. `isPassThrough` describes the keyframe that it leaves. */
-export type Span = { change: number; seconds: number; isPassThrough: boolean };
+type Span = { change: number; seconds: number; isPassThrough: boolean };
 
 export const EASE_IN_OUT: Easing = { startSlope: 0, endSlope: 0 };
 /** A cubic Hermite curve overshoots above this slope (Fritsch and Carlson). */

@@ -1,7 +1,7 @@
 import type { Ellipsoid } from '../anatomy/primitives';
 import { getJointPoint, pitchBasis, type Joint } from '../math/basis';
 import { dot, type Point } from '../math/vector';
-import { formatPoint } from './pathData';
+import { appendPoint, formatClosedPath, type PathTokens } from './pathData';
 
 /** Length of the Bézier handles that approximate a quarter of the unit circle. */
 const HANDLE_LENGTH = 0.5523;
@@ -20,11 +20,13 @@ const UNIT_CIRCLE_POINTS: Point[] = QUADRANT_STARTS.flatMap(({ x, y }) => [
 
 /** `shear` raises the rightmost point, which tilts the ellipse. */
 export function traceEllipse(center: Point, radiusX: number, radiusY = radiusX, shear = 0): string {
-  let path = 'M' + formatPoint(center.x + radiusX, center.y + shear) + 'C';
+  const tokens: PathTokens = ['M'];
+  appendPoint(tokens, center.x + radiusX, center.y + shear);
+  tokens.push('C');
   for (const { x, y } of UNIT_CIRCLE_POINTS) {
-    path += formatPoint(center.x + x * radiusX, center.y + x * shear + y * radiusY);
+    appendPoint(tokens, center.x + x * radiusX, center.y + x * shear + y * radiusY);
   }
-  return path + 'Z';
+  return formatClosedPath(tokens);
 }
 
 /** Exact silhouette, from the Cholesky factor of the projected covariance matrix. */

@@ -2,7 +2,7 @@ import type { Hull } from '../anatomy/primitives';
 import { getJointPoint, type Joint } from '../math/basis';
 import { getCyclic } from '../math/cyclic';
 import { getPlanarDistance, type Point } from '../math/vector';
-import { formatPoint } from './pathData';
+import { appendPoint, formatClosedPath, type PathTokens } from './pathData';
 
 const COLLINEAR_TOLERANCE = 1e-6;
 /** The roundings of two corners meet at the middle of their edge at most. */
@@ -34,9 +34,10 @@ function getConvexHull(points: Point[]): Point[] {
   return [...buildChain(sortedPoints), ...buildChain(sortedPoints.reverse())];
 }
 
-function formatInset(corner: Point, neighbor: Point, radius: number): string {
+function appendInset(tokens: PathTokens, corner: Point, neighbor: Point, radius: number): void {
   const fraction = Math.min(MAX_INSET_FRACTION, radius / getPlanarDistance(corner, neighbor));
-  return formatPoint(
+  appendPoint(
+    tokens,
     corner.x + (neighbor.x - corner.x) * fraction,
     corner.y + (neighbor.y - corner.y) * fraction,
   );
@@ -49,11 +50,13 @@ export function getHullPoints(joint: Joint, hull: Hull): Point[] {
 /** Convex hull of `points`, with each corner rounded over at most `cornerRadius`. */
 export function traceHull(points: Point[], cornerRadius: number): string {
   const corners = getConvexHull(points);
-  let path = '';
+  const tokens: PathTokens = [];
   corners.forEach((corner, index) => {
-    const entry = formatInset(corner, getCyclic(corners, index - 1), cornerRadius);
-    const exit = formatInset(corner, getCyclic(corners, index + 1), cornerRadius);
-    path += (index === 0 ? 'M' : 'L') + entry + 'Q' + formatPoint(corner.x, corner.y) + exit;
+    tokens.push(index === 0 ? 'M' : 'L');
+    appendInset(tokens, corner, getCyclic(corners, index - 1), cornerRadius);
+    tokens.push('Q');
+    appendPoint(tokens, corner.x, corner.y);
+    appendInset(tokens, corner, getCyclic(corners, index + 1), cornerRadius);
   });
-  return path + 'Z';
+  return formatClosedPath(tokens);
 }

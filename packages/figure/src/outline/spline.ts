@@ -1,6 +1,6 @@
 import { getCyclic } from '../math/cyclic';
 import type { Point } from '../math/vector';
-import { formatPoint } from './pathData';
+import { appendPoint, formatClosedPath, type PathTokens } from './pathData';
 
 /** Without `isCorner` or a unit `tangent`, the tangent is estimated from the neighbours. */
 export type SplinePoint = Point & { isCorner?: boolean; tangent?: Point };
@@ -51,7 +51,9 @@ function traceCounterclockwise(points: SplinePoint[]): string {
   const tangents = points.map(
     ({ tangent }, index) => tangent ?? estimateTangent(getCyclic(edges, index - 1), edges[index]),
   );
-  let path = 'M' + formatPoint(points[0].x, points[0].y) + 'C';
+  const tokens: PathTokens = ['M'];
+  appendPoint(tokens, points[0].x, points[0].y);
+  tokens.push('C');
   for (let index = 0; index < points.length; index++) {
     const nextIndex = (index + 1) % points.length;
     const from = points[index];
@@ -59,12 +61,11 @@ function traceCounterclockwise(points: SplinePoint[]): string {
     const fromTangent = from.isCorner ? edges[index] : tangents[index];
     const toTangent = to.isCorner ? edges[index] : tangents[nextIndex];
     const handle = edges[index].length * HANDLE_PER_EDGE_LENGTH;
-    path +=
-      formatPoint(from.x + fromTangent.x * handle, from.y + fromTangent.y * handle) +
-      formatPoint(to.x - toTangent.x * handle, to.y - toTangent.y * handle) +
-      formatPoint(to.x, to.y);
+    appendPoint(tokens, from.x + fromTangent.x * handle, from.y + fromTangent.y * handle);
+    appendPoint(tokens, to.x - toTangent.x * handle, to.y - toTangent.y * handle);
+    appendPoint(tokens, to.x, to.y);
   }
-  return path + 'Z';
+  return formatClosedPath(tokens);
 }
 
 /** Closed cubic spline. All outlines wind the same way, or overlapping subpaths would leave holes. */

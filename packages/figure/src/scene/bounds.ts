@@ -3,7 +3,7 @@ import { lerp } from '../math/scalar';
 import { getPlanarDistance, type Point } from '../math/vector';
 
 export type Disc = Point & { radius: number };
-export type Box = { center: Point; width: number; height: number };
+type Box = { center: Point; width: number; height: number };
 
 const OUTLINE_DIRECTION_COUNT = 12;
 const OUTLINE_DIRECTIONS = Array.from({ length: OUTLINE_DIRECTION_COUNT }, (_, index) => {

@@ -2,6 +2,7 @@ const sharedConfig = {
   roots: ['<rootDir>/apps/mobile', '<rootDir>/packages'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/apps/mobile/src/$1',
+    '^@testing/(.*)$': '<rootDir>/apps/mobile/testing/$1',
     '\\.css$': '<rootDir>/apps/mobile/testing/emptyModule.js',
   },
   transformIgnorePatterns: [
@@ -36,7 +37,7 @@ const createPlatformProject = platform => ({
   testMatch: ['**/*.test.tsx'],
   resolver: 'react-native-reanimated/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/apps/mobile/testing/jest.setup.ts'],
-  transform: { '\\.[jt]sx?$': createBabelTransform(platform) },
+  transform: { '\\.[cm]?[jt]sx?$': createBabelTransform(platform) },
 });
 
 module.exports = {

@@ -1,5 +1,6 @@
 import type { Language } from './languages';
 import type englishVoice from './locales/en/voice.json';
+import { englishUi } from './locales/en/ui';
 
 export type ExerciseText = { name: string; description: string; cue: string };
 export type VoiceLines = Record<keyof typeof englishVoice, string>;
@@ -11,4 +12,10 @@ export function loadExerciseTexts(_language: Language): Record<string, ExerciseT
 
 export function loadVoiceLines(_language: Language): VoiceLines {
   return require('./locales/en/voice.json');
+}
+
+export type InterfaceTexts = typeof englishUi;
+
+export function loadInterfaceTexts(_language: Language): InterfaceTexts {
+  return englishUi;
 }

@@ -31,6 +31,8 @@ type ButtonProps = {
   size?: keyof typeof SIZES;
   icon?: LucideIcon;
   isIconFilled?: boolean;
+  /** Shows the icon alone. */
+  isLabelHidden?: boolean;
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
@@ -45,6 +47,7 @@ export function Button({
   size = 'large',
   icon,
   isIconFilled,
+  isLabelHidden,
   isDisabled,
   isBusy,
   className,
@@ -67,9 +70,11 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={spinnerColor} />}
       {icon && !isBusy && <Icon icon={icon} size={iconSize} color={tone} isFilled={isIconFilled} />}
-      <Text variant={textVariant} tone={tone} weight={700} className="shrink text-center">
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text variant={textVariant} tone={tone} weight={700} className="shrink text-center">
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

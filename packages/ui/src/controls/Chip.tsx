@@ -12,9 +12,18 @@ type ChipProps = {
   /** `button` is for a chip that opens a picker. */
   role?: 'radio' | 'checkbox' | 'button';
   icon?: LucideIcon;
+  /** Shows the icon alone. */
+  isLabelHidden?: boolean;
 };
 
-export function Chip({ label, isSelected, onPress, role = 'radio', icon }: ChipProps) {
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  role = 'radio',
+  icon,
+  isLabelHidden,
+}: ChipProps) {
   const tone = isSelected ? 'background' : 'foreground';
   return (
     <Touchable
@@ -30,10 +39,12 @@ export function Chip({ label, isSelected, onPress, role = 'radio', icon }: ChipP
           isSelected ? 'bg-foreground' : 'bg-surface',
         )}
       >
-        <Text variant="caption" weight={600} tone={tone}>
-          {label}
-        </Text>
-        {icon && <Icon icon={icon} size={15} color={tone} />}
+        {!isLabelHidden && (
+          <Text variant="caption" weight={600} tone={tone}>
+            {label}
+          </Text>
+        )}
+        {icon && <Icon icon={icon} size={18} color={tone} />}
       </View>
     </Touchable>
   );

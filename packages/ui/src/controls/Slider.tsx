@@ -10,6 +10,7 @@ type SliderProps = {
   maximumValue: number;
   step: number;
   onChange: (value: number) => void;
+  onSlidingComplete?: (value: number) => void;
 };
 
 export function Slider({ label, onChange, ...rangeProps }: SliderProps) {

@@ -1,0 +1,6 @@
+export function PreferencesSheet(_props: {
+  blockedLevel?: 'beginner' | 'advanced';
+  onClose: () => void;
+}) {
+  return null;
+}

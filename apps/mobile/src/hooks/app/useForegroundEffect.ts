@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+/** Runs `effect` on mount, when `effect` changes, and whenever the app returns to the foreground. */
+export function useForegroundEffect(effect: () => void): void {
+  useEffect(() => {
+    effect();
+    const subscription = AppState.addEventListener('change', status => {
+      if (status === 'active') effect();
+    });
+    return () => subscription.remove();
+  }, [effect]);
+}

@@ -1,0 +1,3 @@
+export function LeaderboardProfileScreen() {
+  return null;
+}

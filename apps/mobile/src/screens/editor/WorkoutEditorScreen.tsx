@@ -1,0 +1,3 @@
+export function WorkoutEditorScreen() {
+  return null;
+}

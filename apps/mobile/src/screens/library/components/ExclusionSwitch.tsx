@@ -1,0 +1,3 @@
+export function ExclusionSwitch(_props: { exerciseId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FavouriteButton(_props: { exerciseId: string; variant: 'surface' | 'plain' }) {
+  return null;
+}

@@ -1,0 +1,61 @@
+import { Text } from '@repless/ui';
+import { useTranslation } from 'react-i18next';
+import { View, useWindowDimensions } from 'react-native';
+import { useExerciseTexts } from '@/hooks/exercises/useExerciseTexts';
+import { useWorkoutValue } from '@/hooks/workout/useWorkout';
+import { formatClock, formatSpokenDuration } from '@/i18n/format';
+import { getPhaseMode, getRemainingSec } from '../phaseDisplay';
+
+const LABEL_TONES = { work: 'accent-text', recovery: 'rest', paused: 'muted' } as const;
+const COMPACT_HEIGHT = 700;
+
+export function PhaseReadout() {
+  const { t } = useTranslation();
+  const exerciseTexts = useExerciseTexts();
+  const phase = useWorkoutValue(workout => workout.phase);
+  const mode = useWorkoutValue(getPhaseMode);
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+
+  const phaseLabel = mode === 'paused' ? t('player.paused') : t(`player.phases.${phase.type}`);
+  const sideLabel =
+    phase.type === 'work' && phase.side ? ` · ${t(`player.sides.${phase.side}`)}` : '';
+  return (
+    <View className="items-center">
+      <Text
+        testID="phase-label"
+        variant="overline"
+        tone={LABEL_TONES[mode]}
+        className="text-center text-[14px] leading-[20px]"
+      >
+        {phaseLabel + sideLabel}
+      </Text>
+      <Countdown isCompact={isCompact} />
+      {/* Two lines are reserved, so that the ring keeps its size from one exercise to the next. */}
+      <Text
+        testID="exercise-name"
+        variant={isCompact ? 'title' : 'headline'}
+        className={isCompact ? 'min-h-[54px] text-center' : 'min-h-16 text-center'}
+      >
+        {exerciseTexts[phase.exercise.id].name}
+      </Text>
+    </View>
+  );
+}
+
+type CountdownProps = { isCompact: boolean };
+
+function Countdown({ isCompact }: CountdownProps) {
+  const { t } = useTranslation();
+  const remainingSec = useWorkoutValue(getRemainingSec);
+  return (
+    <Text
+      role="timer"
+      aria-label={t('player.remaining', { duration: formatSpokenDuration(remainingSec) })}
+      variant="countdown"
+      isTabular
+      className={isCompact ? 'text-[56px] leading-[62px]' : undefined}
+    >
+      {formatClock(remainingSec)}
+    </Text>
+  );
+}

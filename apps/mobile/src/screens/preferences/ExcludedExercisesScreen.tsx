@@ -1,0 +1,3 @@
+export function ExcludedExercisesScreen() {
+  return null;
+}

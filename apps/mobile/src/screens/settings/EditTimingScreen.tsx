@@ -1,0 +1,3 @@
+export function EditTimingScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TimingRow() {
+  return null;
+}

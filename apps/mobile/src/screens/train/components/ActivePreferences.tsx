@@ -1,0 +1,3 @@
+export function ActivePreferences() {
+  return null;
+}

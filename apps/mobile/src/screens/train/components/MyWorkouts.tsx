@@ -1,0 +1,3 @@
+export function MyWorkouts() {
+  return null;
+}

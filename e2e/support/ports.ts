@@ -1,0 +1,3 @@
+export const PREVIEW_PORT = 8090;
+export const API_PORT = 8010;
+export const SMTP_PORT = 2526;

@@ -84,6 +84,8 @@ def run_server(arguments: argparse.Namespace) -> None:
 
 
 if __name__ == "__main__":
-    signal.signal(signal.SIGTERM, signal.default_int_handler)
+    # SIGINT is set too, because a background process of a shell script inherits it as ignored.
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        signal.signal(signal_number, signal.default_int_handler)
     with suppress(KeyboardInterrupt):
         run_server(parse_arguments())

@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import type { Database } from './database';
 import { excludedExercises } from './schema';
 
@@ -9,4 +10,13 @@ export function getExcludedIds(database: Database): Set<string> {
       .all()
       .map(row => row.exerciseId),
   );
+}
+
+/** An exercise that is already excluded keeps its `createdAt`. */
+export function insertExclusion(database: Database, exerciseId: string, createdAt: number): void {
+  database.insert(excludedExercises).values({ exerciseId, createdAt }).onConflictDoNothing().run();
+}
+
+export function deleteExclusion(database: Database, exerciseId: string): void {
+  database.delete(excludedExercises).where(eq(excludedExercises.exerciseId, exerciseId)).run();
 }

@@ -1,3 +1,8 @@
+import { useProfile } from '@/hooks/profile/useProfile';
+import { Rankings } from './components/Rankings';
+import { SignInInvitation } from './components/SignInInvitation';
+
 export function LeaderboardScreen() {
-  return null;
+  const { remoteUserId } = useProfile();
+  return remoteUserId === null ? <SignInInvitation /> : <Rankings key={remoteUserId} />;
 }

@@ -2,9 +2,12 @@ import {
   DARK_THEME,
   FOREARM_PLANK,
   LIGHT_THEME,
+  SEATED,
   STANDING,
+  aimLimb,
   createPosterScene,
   createScene,
+  extendPose,
   paintFrame,
 } from '..';
 import { createCamera } from '../drawing/camera';
@@ -12,6 +15,7 @@ import { getEnclosingCircle } from '../scene/bounds';
 import { BIRD_DOG, JUMPING_JACK, PUSH_UP, animatePoses, createAnimation } from './fixtures';
 
 const SHAPE_COUNT = 24;
+const PATH_PATTERN = /^M[-\d MCLQZ]+$/;
 const getViewSize = ({ viewBox }) => Number(viewBox.split(' ')[2]);
 
 describe('paintFrame', () => {
@@ -20,7 +24,7 @@ describe('paintFrame', () => {
     (_, animation) => {
       const scene = createScene(animation);
       const validShape = {
-        path: expect.stringMatching(/^M[-\d MCLQZ]+$/),
+        path: expect.stringMatching(PATH_PATTERN),
         fill: expect.stringMatching(/^#[\da-f]{6}$/i),
       };
       for (let seconds = 0; seconds < scene.timeline.durationSeconds; seconds += 0.1) {
@@ -41,7 +45,32 @@ describe('paintFrame', () => {
   });
 });
 
+describe('createScene', () => {
+  it('raises the camera by cameraPitch', () => {
+    const { camera } = createScene({ ...PUSH_UP, cameraPitch: 30 });
+    expect(camera.right.y).toBeCloseTo(0.5);
+  });
+
+  it.each([createScene, createPosterScene])(
+    'draws a seated figure at the scale of a standing one in a circle (%p)',
+    create => {
+      const [seatedSize, standingSize] = [SEATED, STANDING].map(pose =>
+        getViewSize(create(animatePoses([pose]), 'circle')),
+      );
+      expect(seatedSize / standingSize).toBeGreaterThan(0.9);
+    },
+  );
+});
+
 describe('createPosterScene', () => {
+  it('paints an airborne pose', () => {
+    const airborne = extendPose(STANDING, { y: 150, legs: aimLimb(90, { bend: 90 }) });
+    const paths = paintFrame(createPosterScene(animatePoses([airborne])), 0, LIGHT_THEME).map(
+      ({ path }) => path,
+    );
+    expect(paths).toEqual(Array(SHAPE_COUNT).fill(expect.stringMatching(PATH_PATTERN)));
+  });
+
   it('crops tighter than the animation', () => {
     expect(getViewSize(createPosterScene(JUMPING_JACK))).toBeLessThan(
       getViewSize(createScene(JUMPING_JACK)),

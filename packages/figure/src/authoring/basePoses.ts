@@ -14,6 +14,7 @@ export const STANDING: Pose = {
   curl: 0,
   sideBend: 0,
   twist: 0,
+  protraction: 0,
   headNod: 0,
   headTurn: 0,
   grip: 0,

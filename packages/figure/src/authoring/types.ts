@@ -67,6 +67,8 @@ export type TrunkPose = {
   sideBend: number;
   /** Rotation of the shoulders toward the right, relative to the pelvis. */
   twist: number;
+  /** Distance of both shoulder joints ahead of their rest position; negative retracts them. */
+  protraction: number;
   /** Positive lowers the chin. */
   headNod: number;
   /** Positive looks toward the right. */
@@ -93,6 +95,8 @@ export type Keyframe = {
 export type FigureAnimation = {
   /** 0 shows the right side, 90 shows the front. */
   cameraYaw: number;
+  /** Angle of the camera above the horizon. About 30 shows movement along the floor. */
+  cameraPitch?: number;
   keyframes: Keyframe[];
   /** Index of the keyframe used as the still image. */
   posterIndex: number;

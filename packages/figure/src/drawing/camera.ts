@@ -2,11 +2,11 @@
 import { WORLD_BASIS, rollBasis, yawBasis, type Basis, type Joint } from '../math/basis';
 import { dot, type Vector } from '../math/vector';
 
-const DEFAULT_ELEVATION = 9;
+const DEFAULT_PITCH = 9;
 
-/** `yaw` 0 shows the right side and 90 the front. `elevation` is the angle above the horizon. */
-export function createCamera(yaw: number, elevation = DEFAULT_ELEVATION): Basis {
-  return rollBasis(yawBasis(WORLD_BASIS, -yaw), -elevation);
+/** `yaw` 0 shows the right side and 90 the front. `pitch` is the angle above the horizon. */
+export function createCamera(yaw: number, pitch = DEFAULT_PITCH): Basis {
+  return rollBasis(yawBasis(WORLD_BASIS, -yaw), -pitch);
 }
 
 export function projectVector(camera: Basis, vector: Vector): Vector {

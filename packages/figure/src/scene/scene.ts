@@ -20,14 +20,19 @@ export type Framing = 'square' | 'circle';
 /** In cm. `minSize` keeps a compact pose from being magnified out of scale with the others. */
 type Crop = { margin: number; minSize: number; floorPadding: number };
 
-const ANIMATION_CROP: Crop = { margin: 5, minSize: 155, floorPadding: 12 };
-const POSTER_CROP: Crop = { margin: 2, minSize: 115, floorPadding: 2 };
+/** `minSize` is the size that a standing figure needs. */
+const ANIMATION_CROP: Crop = { margin: 5, minSize: 190, floorPadding: 12 };
+/** A circular poster replaces the animation under reduced motion, so it has the same scale. */
+const POSTER_CROPS: Record<Framing, Crop> = {
+  square: { margin: 2, minSize: 115, floorPadding: 2 },
+  circle: ANIMATION_CROP,
+};
 
 /** A pose with a greater ratio of width to height would be a thin line in a square thumbnail. */
 const MAX_POSTER_ASPECT_RATIO = 2.6;
 /** Such a poster is turned and seen from above, which shortens the body and shows its width. */
 const FLAT_POSTER_YAW = 30;
-const FLAT_POSTER_ELEVATION = 12;
+const FLAT_POSTER_PITCH = 12;
 
 function projectSpheres(spheres: Sphere[], camera: Basis): Disc[] {
   return spheres.map(({ center, radius }) => {
@@ -68,26 +73,26 @@ function frameSpheres(
   };
 }
 
-function createPosterCamera(spheres: Sphere[], cameraYaw: number): Basis {
-  const camera = createCamera(cameraYaw);
+function createPosterCamera(spheres: Sphere[], { cameraYaw, cameraPitch }: FigureAnimation): Basis {
+  const camera = createCamera(cameraYaw, cameraPitch);
   const { width, height } = getBoundingBox(projectSpheres(spheres, camera));
   if (width / height <= MAX_POSTER_ASPECT_RATIO) return camera;
   const isSideView = Math.abs(cameraYaw) < FLAT_POSTER_YAW;
-  return createCamera(isSideView ? FLAT_POSTER_YAW : cameraYaw, FLAT_POSTER_ELEVATION);
+  return createCamera(isSideView ? FLAT_POSTER_YAW : cameraYaw, cameraPitch ?? FLAT_POSTER_PITCH);
 }
 
 /** Frames the whole loop of `animation`. */
 export function createScene(animation: FigureAnimation, framing: Framing = 'square'): Scene {
   const timeline = compileTimeline(animation);
-  const camera = createCamera(animation.cameraYaw);
+  const camera = createCamera(animation.cameraYaw, animation.cameraPitch);
   return { timeline, ...frameSpheres(getMotionSpheres(timeline), camera, framing, ANIMATION_CROP) };
 }
 
-/** Frames the poster keyframe alone, as tightly as possible. Draw it at 0 seconds. */
+/** Frames the poster keyframe alone. Draw it at 0 seconds. */
 export function createPosterScene(animation: FigureAnimation, framing: Framing = 'square'): Scene {
   const { pose } = animation.keyframes[animation.posterIndex];
   const timeline = compileTimeline({ ...animation, keyframes: [{ pose }] });
   const spheres = getSkeletonSpheres(sampleSkeleton(timeline, 0));
-  const camera = createPosterCamera(spheres, animation.cameraYaw);
-  return { timeline, ...frameSpheres(spheres, camera, framing, POSTER_CROP) };
+  const camera = createPosterCamera(spheres, animation);
+  return { timeline, ...frameSpheres(spheres, camera, framing, POSTER_CROPS[framing]) };
 }

@@ -1,5 +1,5 @@
 /** Forward kinematics of the spine, neck and head. */
-import { getBones, getSideSign } from '../anatomy/bones';
+import { getBones, getSideSign, isArm } from '../anatomy/bones';
 import {
   CRANIUM_CENTER,
   NECK_LENGTH,
@@ -76,7 +76,7 @@ export function buildTrunk(pose: TrunkPose, origin: Origin): Trunk {
     position: applyOffset(neck.position, headBasis, CRANIUM_CENTER),
     basis: headBasis,
   };
-  return { spine, neck, head };
+  return { spine, neck, head, protraction: pose.protraction };
 }
 
 export function getParentJoint(trunk: Trunk, name: LimbName): Joint {
@@ -87,7 +87,7 @@ export function getParentJoint(trunk: Trunk, name: LimbName): Joint {
 export function getRootPosition(trunk: Trunk, name: LimbName): Vector {
   const { forward, up, right } = getBones(name).rootOffset;
   return getJointPoint(getParentJoint(trunk, name), {
-    forward,
+    forward: isArm(name) ? forward + trunk.protraction : forward,
     up,
     right: right * getSideSign(name),
   });

@@ -2,7 +2,7 @@ import type { LimbName } from '../authoring/types';
 import type { Basis, Joint } from '../math/basis';
 import type { Vector } from '../math/vector';
 
-export type Trunk = { spine: Joint[]; neck: Joint; head: Joint };
+export type Trunk = { spine: Joint[]; neck: Joint; head: Joint; protraction: number };
 
 /** The input of inverse kinematics, in world space. Every kind of limb reduces to it. */
 export type LimbGoal = {

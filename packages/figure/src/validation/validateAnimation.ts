@@ -45,11 +45,11 @@ function isRepeatedFrame(timeline: Timeline, seconds: number): boolean {
 }
 
 function checkFrames(
-  { cameraYaw }: FigureAnimation,
+  { cameraYaw, cameraPitch }: FigureAnimation,
   timeline: Timeline,
   createCheck: CheckFactory,
 ): void {
-  const camera = createCamera(cameraYaw);
+  const camera = createCamera(cameraYaw, cameraPitch);
   let previous = sampleSkeleton(timeline, -FRAME_SECONDS);
   for (let seconds = 0; seconds < timeline.durationSeconds; seconds += FRAME_SECONDS) {
     if (isRepeatedFrame(timeline, seconds)) continue;

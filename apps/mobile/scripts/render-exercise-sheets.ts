@@ -1,6 +1,6 @@
 /**
- * Validates exercises and renders contact sheets of their thumbnails, keyframes and transition
- * midpoints. With --catalog it writes the poster sheet of the docs instead.
+ * Validates exercises and renders contact sheets of their fields, descriptions, thumbnails,
+ * keyframes and transition midpoints. With --catalog it writes the poster sheet of the docs.
  *
  * Usage: npm run render-exercise-sheets -w @repless/mobile -- [pattern [exercise id ...] | --catalog]
  */
@@ -31,10 +31,13 @@ const SHEET_DIRECTORY = join(REPOSITORY_DIRECTORY, '.artifacts/exercise-sheets')
 const CATALOG_PATH = join(REPOSITORY_DIRECTORY, 'docs/images/catalog.png');
 const FONT_PATH = require.resolve('@expo-google-fonts/onest/500Medium/Onest_500Medium.ttf');
 
+const TEXTS_BY_ID: Record<string, { name: string; description: string }> = EXERCISE_TEXTS;
+
 const EXERCISES_PER_SHEET = 6;
 const MIDPOINT_PROGRESS = 0.5;
 const MARGIN = 12;
-const HEADING = { fontSize: 16, height: 26 };
+const HEADING = { fontSize: 16, height: 22 };
+const CAPTION = { fontSize: 13, height: 18 };
 const THUMBNAIL = { size: 56, columnWidth: 80 };
 const FRAME_GRID = { columnCount: 8, cellWidth: 180, cellHeight: 180 };
 const POSTER_GRID = { columnCount: 18, cellWidth: 104, cellHeight: 118 };
@@ -51,6 +54,10 @@ function renderText(text: string, fontSize: number, anchor: 'start' | 'middle'):
 
 function renderHeading(text: string): Block {
   return { markup: renderText(text, HEADING.fontSize, 'start'), height: HEADING.height };
+}
+
+function renderCaption(text: string): Block {
+  return { markup: renderText(text, CAPTION.fontSize, 'start'), height: CAPTION.height };
 }
 
 function renderPoster({ animation }: CatalogExercise, size: number): string {
@@ -100,6 +107,11 @@ function getReviewTimes({ timeline }: Scene): number[] {
   ]);
 }
 
+function formatFields({ id, level, sided, posture, minSec, tags }: CatalogExercise): string {
+  const sides = sided ? 'sided' : 'unsided';
+  return `${id} (${[level, sides, posture, `${minSec} s`, ...tags].join(', ')})`;
+}
+
 function renderReview(exercise: CatalogExercise): Block {
   const scene = createScene(exercise.animation);
   const frames = getReviewTimes(scene).map(seconds =>
@@ -107,7 +119,11 @@ function renderReview(exercise: CatalogExercise): Block {
   );
   const { markup, height } = layOutGrid(frames, FRAME_GRID);
   const body = renderPoster(exercise, THUMBNAIL.size) + translate(THUMBNAIL.columnWidth, 0, markup);
-  return stackBlocks([renderHeading(exercise.id), { markup: body, height }]);
+  return stackBlocks([
+    renderHeading(formatFields(exercise)),
+    renderCaption(TEXTS_BY_ID[exercise.id]?.description ?? 'No English text'),
+    { markup: body, height },
+  ]);
 }
 
 function writeReviewSheets(pattern: string, exercises: CatalogExercise[]): void {
@@ -124,9 +140,8 @@ function wrapText(text: string, maxLineLength: number): string[] {
 }
 
 function renderLabelledPoster(exercise: CatalogExercise): string {
-  const texts: Record<string, { name: string }> = EXERCISE_TEXTS;
   const centerX = POSTER_GRID.cellWidth / 2;
-  const lines = wrapText(texts[exercise.id].name, POSTER.maxLineLength).map((line, index) =>
+  const lines = wrapText(TEXTS_BY_ID[exercise.id].name, POSTER.maxLineLength).map((line, index) =>
     translate(
       centerX,
       POSTER.size + index * POSTER.lineHeight,

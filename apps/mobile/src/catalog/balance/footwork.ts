@@ -1,6 +1,8 @@
 import { STANDING, aimLimb, extendPose, plantFoot, type Limb } from '@repless/figure';
+import { createCircleKeyframes, createRoundTripKeyframes } from '../common/keyframes';
+import { STANDING_HANDS_ON_HIPS } from '../common/poses';
 import type { CatalogExercise } from '../types';
-import { ARMS_OUT, KNEE_LIFTED, STANDING_HANDS_ON_HIPS } from './poses';
+import { ARMS_OUT, KNEE_LIFTED } from './poses';
 
 const calfRaise: CatalogExercise = {
   id: 'calf_raise',
@@ -159,13 +161,19 @@ const tiptoeWalk: CatalogExercise = {
   animation: {
     cameraYaw: 30,
     posterIndex: 0,
-    keyframes: [tiptoeStart, tiptoeMiddle, tiptoeEnd, tiptoeMiddle].map(pose => ({
-      pose,
+    keyframes: createRoundTripKeyframes([tiptoeStart, tiptoeMiddle, tiptoeEnd], {
       moveSeconds: 0.7,
       holdSeconds: 0.1,
-    })),
+    }),
   },
 };
+
+const ankleCirclePoses = [
+  { rotation: 0, endAngle: 52 },
+  { rotation: 44, endAngle: 15 },
+  { rotation: 0, endAngle: -22 },
+  { rotation: -44, endAngle: 15 },
+].map(footAngles => extendPose(KNEE_LIFTED, { rightLeg: aimLimb(40, { bend: 4, ...footAngles }) }));
 
 const ankleCircles: CatalogExercise = {
   id: 'ankle_circles',
@@ -176,18 +184,9 @@ const ankleCircles: CatalogExercise = {
   posture: 'standing',
   tags: ['warmup', 'cooldown'],
   animation: {
-    cameraYaw: 32,
+    cameraYaw: 30,
     posterIndex: 0,
-    keyframes: [
-      { rotation: 0, endAngle: 58 },
-      { rotation: 26, endAngle: 20 },
-      { rotation: 0, endAngle: -20 },
-      { rotation: -22, endAngle: 20 },
-    ].map(footAngles => ({
-      pose: extendPose(KNEE_LIFTED, { rightLeg: aimLimb(48, { bend: 22, ...footAngles }) }),
-      moveSeconds: 0.45,
-      holdSeconds: 0,
-    })),
+    keyframes: createCircleKeyframes(ankleCirclePoses, 1.8),
   },
 };
 
@@ -218,7 +217,8 @@ const clockReach: CatalogExercise = {
   posture: 'standing',
   tags: ['kneeLoad'],
   animation: {
-    cameraYaw: 40,
+    cameraYaw: 52,
+    cameraPitch: 26,
     posterIndex: 3,
     keyframes: clockTaps.flatMap(pose => [
       { pose: clockCenter, moveSeconds: 0.7, holdSeconds: 0.1 },

@@ -1,6 +1,8 @@
 import { QUADRUPED, STANDING, aimLimb, extendPose, plantFoot } from '@repless/figure';
+import { alternateSides } from '../common/keyframes';
+import { LEFT_STANCE } from '../common/poses';
 import type { CatalogExercise } from '../types';
-import { KNEE_LIFTED, LEFT_STANCE, alternateSides } from './poses';
+import { KNEE_LIFTED } from './poses';
 
 const SOFT_LEFT_LEG = plantFoot(10, 11, { turn: 8, bend: 20 });
 

@@ -1,6 +1,6 @@
 import { STANDING, aimLimb, extendPose, plantFoot } from '@repless/figure';
+import { alternateSides, createRoundTripKeyframes } from '../common/keyframes';
 import type { CatalogExercise } from '../types';
-import { alternateSides } from './poses';
 
 const guard = extendPose(STANDING, {
   grip: 1,
@@ -162,11 +162,10 @@ const singleLegHop: CatalogExercise = {
   animation: {
     cameraYaw: 20,
     posterIndex: 2,
-    keyframes: [hopLanding, hopExtension, hopApex, hopExtension].map(pose => ({
-      pose,
+    keyframes: createRoundTripKeyframes([hopLanding, hopExtension, hopApex], {
       moveSeconds: 0.18,
       holdSeconds: 0,
-    })),
+    }),
   },
 };
 

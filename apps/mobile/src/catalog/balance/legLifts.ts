@@ -1,12 +1,8 @@
 import { STANDING, aimLimb, extendPose, reachTo } from '@repless/figure';
+import { alternateSides } from '../common/keyframes';
+import { LEFT_STANCE, STANDING_HANDS_ON_HIPS } from '../common/poses';
 import type { CatalogExercise } from '../types';
-import {
-  ARMS_OUT,
-  KNEE_LIFTED,
-  LEFT_STANCE,
-  STANDING_HANDS_ON_HIPS,
-  alternateSides,
-} from './poses';
+import { ARMS_OUT, KNEE_LIFTED } from './poses';
 
 const sideRaiseStart = extendPose(KNEE_LIFTED, {
   rightLeg: aimLimb(0, { spread: 8, bend: 8, endAngle: 0 }),

@@ -1,8 +1,10 @@
-import { SUPINE, aimLimb, extendPose, mirrorPose, plantFoot } from '@repless/figure';
+import { SUPINE, aimLimb, extendPose, plantFoot } from '@repless/figure';
+import { createAlternatingKeyframes } from '../common/keyframes';
+import { HANDS_BEHIND_HEAD, SUPINE_FROM_PELVIS } from '../common/poses';
 import type { CatalogExercise } from '../types';
-import { CRUNCH_START, CRUNCH_TOP, HANDS_BEHIND_HEAD, RAISED_BENT_LEG } from './poses';
+import { CRUNCH_TOP, RAISED_BENT_LEG } from './poses';
 
-const headSupported = extendPose(CRUNCH_START, { arms: HANDS_BEHIND_HEAD });
+const headSupported = extendPose(SUPINE_FROM_PELVIS, { arms: HANDS_BEHIND_HEAD });
 const headSupportedTop = extendPose(CRUNCH_TOP, { arms: HANDS_BEHIND_HEAD });
 
 const crunch: CatalogExercise = {
@@ -67,7 +69,7 @@ const bicycleCrunch: CatalogExercise = {
   animation: {
     cameraYaw: 16,
     posterIndex: 0,
-    keyframes: [bicycleTwist, mirrorPose(bicycleTwist)].map(pose => ({ pose, moveSeconds: 0.8 })),
+    keyframes: createAlternatingKeyframes([bicycleTwist], { moveSeconds: 0.8 }),
   },
 };
 
@@ -87,9 +89,7 @@ const crossBodyCrunch: CatalogExercise = {
   animation: {
     cameraYaw: 16,
     posterIndex: 1,
-    keyframes: [headSupported, crossBodyTwist, headSupported, mirrorPose(crossBodyTwist)].map(
-      pose => ({ pose, moveSeconds: 0.9 }),
-    ),
+    keyframes: createAlternatingKeyframes([headSupported, crossBodyTwist], { moveSeconds: 0.9 }),
   },
 };
 
@@ -99,7 +99,7 @@ const heelReach = extendPose(CRUNCH_TOP, {
   lean: 10,
   sideBend: 30,
   rightArm: aimLimb(26, { spread: 32, bend: 2 }),
-  leftArm: aimLimb(24, { spread: 12, bend: 30 }),
+  leftArm: aimLimb(14, { spread: 8, bend: 22 }),
   legs: plantFoot(46, 17),
 });
 const heelTouches: CatalogExercise = {
@@ -111,16 +111,17 @@ const heelTouches: CatalogExercise = {
   posture: 'floor',
   tags: [],
   animation: {
-    cameraYaw: 14,
+    cameraYaw: 12,
+    cameraPitch: 34,
     posterIndex: 0,
-    keyframes: [heelReach, mirrorPose(heelReach)].map(pose => ({ pose, moveSeconds: 0.7 })),
+    keyframes: createAlternatingKeyframes([heelReach], { moveSeconds: 0.7 }),
   },
 };
 
 const toeTouchCrunch: CatalogExercise = {
   id: 'toe_touch_crunch',
   pattern: 'brace',
-  level: 'both',
+  level: 'advanced',
   sided: false,
   minSec: 10,
   posture: 'floor',
@@ -129,7 +130,9 @@ const toeTouchCrunch: CatalogExercise = {
     cameraYaw: 8,
     posterIndex: 1,
     keyframes: [
-      { pose: extendPose(CRUNCH_START, { arms: aimLimb(88), legs: aimLimb(86, { bend: 8 }) }) },
+      {
+        pose: extendPose(SUPINE_FROM_PELVIS, { arms: aimLimb(88), legs: aimLimb(86, { bend: 8 }) }),
+      },
       {
         pose: extendPose(CRUNCH_TOP, {
           pitch: -62,

@@ -4,13 +4,12 @@ import {
   SUPINE,
   aimLimb,
   extendPose,
-  mirrorPose,
   plantFoot,
   reachTo,
 } from '@repless/figure';
+import { createAlternatingKeyframes, createKeyframes } from '../common/keyframes';
+import { BRIDGE_TOP } from '../common/poses';
 import type { CatalogExercise } from '../types';
-
-const bridgeTop = extendPose(SUPINE, { y: 10.5, pitch: -118, curl: 8, headNod: 32 });
 
 const gluteBridge: CatalogExercise = {
   id: 'glute_bridge',
@@ -19,11 +18,11 @@ const gluteBridge: CatalogExercise = {
   sided: false,
   minSec: 10,
   posture: 'floor',
-  tags: ['hinge', 'warmup', 'cooldown'],
+  tags: ['hinge', 'warmup'],
   animation: {
     cameraYaw: 8,
     posterIndex: 1,
-    keyframes: [{ pose: SUPINE }, { pose: bridgeTop, holdSeconds: 0.6 }],
+    keyframes: [{ pose: SUPINE }, { pose: BRIDGE_TOP, holdSeconds: 0.6 }],
   },
 };
 
@@ -40,12 +39,12 @@ const singleLegGluteBridge: CatalogExercise = {
     posterIndex: 1,
     keyframes: [
       { pose: extendPose(SUPINE, { leftLeg: aimLimb(48) }) },
-      { pose: extendPose(bridgeTop, { leftLeg: aimLimb(2) }), holdSeconds: 0.5 },
+      { pose: extendPose(BRIDGE_TOP, { leftLeg: aimLimb(2) }), holdSeconds: 0.5 },
     ],
   },
 };
 
-const bridgeKneeLift = extendPose(bridgeTop, { rightLeg: aimLimb(66, { bend: 90 }) });
+const bridgeKneeLift = extendPose(BRIDGE_TOP, { rightLeg: aimLimb(66, { bend: 90 }) });
 const gluteBridgeMarch: CatalogExercise = {
   id: 'glute_bridge_march',
   pattern: 'brace',
@@ -57,16 +56,13 @@ const gluteBridgeMarch: CatalogExercise = {
   animation: {
     cameraYaw: 10,
     posterIndex: 1,
-    keyframes: [bridgeTop, bridgeKneeLift, bridgeTop, mirrorPose(bridgeKneeLift)].map(pose => ({
-      pose,
-      moveSeconds: 0.8,
-    })),
+    keyframes: createAlternatingKeyframes([BRIDGE_TOP, bridgeKneeLift], { moveSeconds: 0.8 }),
   },
 };
 
 const SOLES_TOGETHER = {
-  leftLeg: plantFoot(56, 1, { turn: -90, heel: -70, edge: -70, flare: 42 }),
-  rightLeg: plantFoot(56, 1, { turn: -90, heel: -70, edge: 70, flare: 42 }),
+  leftLeg: plantFoot(56, 1, { turn: -90, heel: -70, edge: -70, flare: 52 }),
+  rightLeg: plantFoot(56, 1, { turn: -90, heel: -70, edge: 70, flare: 52 }),
 };
 const frogPump: CatalogExercise = {
   id: 'frog_pump',
@@ -77,12 +73,16 @@ const frogPump: CatalogExercise = {
   posture: 'floor',
   tags: ['hinge'],
   animation: {
-    cameraYaw: 34,
+    cameraYaw: 38,
+    cameraPitch: 26,
     posterIndex: 1,
-    keyframes: [
-      extendPose(SUPINE, SOLES_TOGETHER),
-      extendPose(bridgeTop, { pitch: -115, headNod: 30, ...SOLES_TOGETHER }),
-    ].map(pose => ({ pose, moveSeconds: 0.65 })),
+    keyframes: createKeyframes(
+      [
+        extendPose(SUPINE, SOLES_TOGETHER),
+        extendPose(BRIDGE_TOP, { pitch: -115, headNod: 30, ...SOLES_TOGETHER }),
+      ],
+      { moveSeconds: 0.65 },
+    ),
   },
 };
 
@@ -119,13 +119,14 @@ const fireHydrant: CatalogExercise = {
   posture: 'floor',
   tags: ['wristLoad', 'kneeLoad'],
   animation: {
-    cameraYaw: -50,
+    cameraYaw: -54,
+    cameraPitch: 16,
     posterIndex: 1,
     keyframes: [
       { pose: kneeHover },
       {
         pose: extendPose(QUADRUPED, {
-          rightLeg: aimLimb(78, { spread: 88, rotation: 14, bend: 92, endAngle: 40 }),
+          rightLeg: aimLimb(72, { spread: 90, rotation: 22, bend: 92, endAngle: 40 }),
         }),
         moveSeconds: 0.8,
         holdSeconds: 0.4,
@@ -150,7 +151,8 @@ const clamshell: CatalogExercise = {
   posture: 'floor',
   tags: [],
   animation: {
-    cameraYaw: -20,
+    cameraYaw: 0,
+    cameraPitch: 24,
     posterIndex: 1,
     keyframes: [
       { pose: clamshellClosed },

@@ -1,4 +1,5 @@
-import { SUPINE, aimLimb, extendPose, mirrorPose, plantPalm } from '@repless/figure';
+import { SUPINE, aimLimb, extendPose, plantPalm } from '@repless/figure';
+import { createAlternatingKeyframes } from '../common/keyframes';
 import type { CatalogExercise } from '../types';
 import { CRUNCH_TOP, RAISED_BENT_LEG } from './poses';
 
@@ -56,18 +57,14 @@ const flutterKicks: CatalogExercise = {
   animation: {
     cameraYaw: 8,
     posterIndex: 0,
-    keyframes: [flutterKick, mirrorPose(flutterKick)].map(pose => ({
-      pose,
-      moveSeconds: 0.32,
-      holdSeconds: 0,
-    })),
+    keyframes: createAlternatingKeyframes([flutterKick], { moveSeconds: 0.32, holdSeconds: 0 }),
   },
 };
 
-const scissorOpen = extendPose(SUPINE, { legs: aimLimb(36, { spread: 25, endAngle: 50 }) });
+const scissorOpen = extendPose(SUPINE, { legs: aimLimb(26, { spread: 25, endAngle: 50 }) });
 const scissorCrossed = extendPose(SUPINE, {
-  rightLeg: aimLimb(45, { spread: -14, endAngle: 50 }),
-  leftLeg: aimLimb(27, { spread: -14, endAngle: 50 }),
+  rightLeg: aimLimb(34, { spread: -16, endAngle: 50 }),
+  leftLeg: aimLimb(18, { spread: -16, endAngle: 50 }),
 });
 const scissorKicks: CatalogExercise = {
   id: 'scissor_kicks',
@@ -78,13 +75,13 @@ const scissorKicks: CatalogExercise = {
   posture: 'floor',
   tags: [],
   animation: {
-    cameraYaw: 38,
+    cameraYaw: 10,
+    cameraPitch: 45,
     posterIndex: 0,
-    keyframes: [scissorOpen, scissorCrossed, scissorOpen, mirrorPose(scissorCrossed)].map(pose => ({
-      pose,
+    keyframes: createAlternatingKeyframes([scissorOpen, scissorCrossed], {
       moveSeconds: 0.55,
       holdSeconds: 0.05,
-    })),
+    }),
   },
 };
 
@@ -97,19 +94,16 @@ const deadBug: CatalogExercise = {
   sided: false,
   minSec: 10,
   posture: 'floor',
-  tags: ['warmup', 'cooldown'],
+  tags: ['warmup'],
   animation: {
     cameraYaw: 12,
     posterIndex: 1,
-    keyframes: [deadBugStart, deadBugReach, deadBugStart, mirrorPose(deadBugReach)].map(pose => ({
-      pose,
-      moveSeconds: 1.3,
-    })),
+    keyframes: createAlternatingKeyframes([deadBugStart, deadBugReach], { moveSeconds: 1.3 }),
   },
 };
 
 const kneesRaised = extendPose(SUPINE, { legs: RAISED_BENT_LEG });
-const toeTap = extendPose(kneesRaised, { rightLeg: aimLimb(52, { bend: 90, endAngle: 62 }) });
+const toeTap = extendPose(kneesRaised, { rightLeg: aimLimb(47, { bend: 90, endAngle: 62 }) });
 const lyingToeTaps: CatalogExercise = {
   id: 'lying_toe_taps',
   pattern: 'brace',
@@ -117,14 +111,11 @@ const lyingToeTaps: CatalogExercise = {
   sided: false,
   minSec: 10,
   posture: 'floor',
-  tags: ['cooldown'],
+  tags: [],
   animation: {
     cameraYaw: 10,
     posterIndex: 1,
-    keyframes: [kneesRaised, toeTap, kneesRaised, mirrorPose(toeTap)].map(pose => ({
-      pose,
-      moveSeconds: 0.9,
-    })),
+    keyframes: createAlternatingKeyframes([kneesRaised, toeTap], { moveSeconds: 0.9 }),
   },
 };
 
@@ -142,9 +133,10 @@ const windscreenWipers: CatalogExercise = {
   posture: 'floor',
   tags: [],
   animation: {
-    cameraYaw: 52,
+    cameraYaw: 58,
+    cameraPitch: 26,
     posterIndex: 0,
-    keyframes: [legsTilted, mirrorPose(legsTilted)].map(pose => ({ pose, moveSeconds: 2 })),
+    keyframes: createAlternatingKeyframes([legsTilted], { moveSeconds: 2 }),
   },
 };
 

@@ -3,11 +3,11 @@ import {
   HIGH_PLANK,
   SIDE_LYING,
   extendPose,
-  mirrorPose,
   plantFoot,
   plantPalm,
   reachTo,
 } from '@repless/figure';
+import { createAlternatingKeyframes } from '../common/keyframes';
 import type { CatalogExercise } from '../types';
 
 const widePlank = extendPose(HIGH_PLANK, {
@@ -26,30 +26,29 @@ const plankShoulderTap: CatalogExercise = {
   animation: {
     cameraYaw: 38,
     posterIndex: 1,
-    keyframes: [widePlank, shoulderTap, widePlank, mirrorPose(shoulderTap)].map(pose => ({
-      pose,
+    keyframes: createAlternatingKeyframes([widePlank, shoulderTap], {
       moveSeconds: 0.5,
       holdSeconds: 0.15,
-    })),
+    }),
   },
 };
 
+// `twist` cancels `turn`, which keeps the shoulders level for the two planted forearms.
 const hipDip = extendPose(FOREARM_PLANK, {
-  x: 0,
-  y: 18,
+  y: 18.7,
   z: 10,
-  pitch: 70,
-  lean: -12,
-  turn: -55,
-  twist: 55,
+  pitch: 76.6,
+  turn: -52,
+  twist: 52,
+  sideBend: -5,
   curl: -6,
-  leftLeg: plantFoot(-88, 6, { heel: 80, edge: -40 }),
-  rightLeg: plantFoot(-88, 6, { heel: 80, edge: -40, bend: 6 }),
+  legs: plantFoot(-89.5, 6, { heel: 80, edge: -40 }),
 });
 const hipsLevel = extendPose(FOREARM_PLANK, {
-  y: 37,
-  pitch: 95,
-  legs: plantFoot(-88, 6, { heel: 76, bend: 3 }),
+  x: 0,
+  y: 32,
+  pitch: 89,
+  legs: plantFoot(-89.5, 6, { heel: 76, bend: 3 }),
 });
 const plankHipDip: CatalogExercise = {
   id: 'plank_hip_dip',
@@ -60,13 +59,13 @@ const plankHipDip: CatalogExercise = {
   posture: 'floor',
   tags: [],
   animation: {
-    cameraYaw: 24,
+    cameraYaw: -45,
+    cameraPitch: 26,
     posterIndex: 1,
-    keyframes: [hipsLevel, hipDip, hipsLevel, mirrorPose(hipDip)].map(pose => ({
-      pose,
+    keyframes: createAlternatingKeyframes([hipsLevel, hipDip], {
       moveSeconds: 0.65,
       holdSeconds: 0.05,
-    })),
+    }),
   },
 };
 

@@ -1,6 +1,8 @@
-import { SEATED, aimLimb, extendPose, mirrorPose, plantPalm, reachTo } from '@repless/figure';
+import { SEATED, aimLimb, extendPose, plantPalm, reachTo } from '@repless/figure';
+import { createAlternatingKeyframes, createKeyframes } from '../common/keyframes';
+import { SUPINE_FROM_PELVIS } from '../common/poses';
 import type { CatalogExercise } from '../types';
-import { CRUNCH_START, CRUNCH_TOP } from './poses';
+import { CRUNCH_TOP } from './poses';
 
 const sitUpMidpoint = {
   pose: extendPose(CRUNCH_TOP, { pitch: -56, curl: 56, arms: aimLimb(66, { spread: 8 }) }),
@@ -19,10 +21,13 @@ const sitUp: CatalogExercise = {
     cameraYaw: 10,
     posterIndex: 2,
     keyframes: [
-      { pose: extendPose(CRUNCH_START, { arms: aimLimb(18, { spread: 10 }) }), moveSeconds: 0.7 },
+      {
+        pose: extendPose(SUPINE_FROM_PELVIS, { arms: aimLimb(18, { spread: 10 }) }),
+        moveSeconds: 0.7,
+      },
       sitUpMidpoint,
       {
-        pose: extendPose(CRUNCH_START, {
+        pose: extendPose(SUPINE_FROM_PELVIS, {
           y: 10.5,
           pitch: -8,
           curl: 26,
@@ -50,11 +55,14 @@ const vUp: CatalogExercise = {
     posterIndex: 1,
     keyframes: [
       {
-        pose: extendPose(CRUNCH_START, { arms: OVERHEAD_ARM, legs: aimLimb(2, { endAngle: 40 }) }),
+        pose: extendPose(SUPINE_FROM_PELVIS, {
+          arms: OVERHEAD_ARM,
+          legs: aimLimb(2, { endAngle: 40 }),
+        }),
         moveSeconds: 1.1,
       },
       {
-        pose: extendPose(CRUNCH_START, {
+        pose: extendPose(SUPINE_FROM_PELVIS, {
           pitch: -38,
           curl: 22,
           arms: aimLimb(104),
@@ -66,7 +74,7 @@ const vUp: CatalogExercise = {
   },
 };
 
-const lyingExtended = extendPose(CRUNCH_START, { arms: OVERHEAD_ARM, legs: aimLimb(-2) });
+const lyingExtended = extendPose(SUPINE_FROM_PELVIS, { arms: OVERHEAD_ARM, legs: aimLimb(-2) });
 const singleLegReach = extendPose(lyingExtended, {
   pitch: -46,
   curl: 36,
@@ -78,7 +86,7 @@ const singleLegReach = extendPose(lyingExtended, {
 const singleLegVUp: CatalogExercise = {
   id: 'single_leg_v_up',
   pattern: 'brace',
-  level: 'both',
+  level: 'advanced',
   sided: false,
   minSec: 15,
   posture: 'floor',
@@ -86,9 +94,7 @@ const singleLegVUp: CatalogExercise = {
   animation: {
     cameraYaw: 10,
     posterIndex: 1,
-    keyframes: [lyingExtended, singleLegReach, lyingExtended, mirrorPose(singleLegReach)].map(
-      pose => ({ pose }),
-    ),
+    keyframes: createAlternatingKeyframes([lyingExtended, singleLegReach]),
   },
 };
 
@@ -149,11 +155,11 @@ const russianTwist: CatalogExercise = {
   animation: {
     cameraYaw: 50,
     posterIndex: 0,
-    keyframes: [seatedTwist, mirrorPose(seatedTwist)].map(pose => ({ pose, moveSeconds: 0.8 })),
+    keyframes: createAlternatingKeyframes([seatedTwist], { moveSeconds: 0.8 }),
   },
 };
 
-const hollowBody = extendPose(CRUNCH_START, {
+const hollowBody = extendPose(SUPINE_FROM_PELVIS, {
   y: 11,
   curl: 40,
   headNod: 10,
@@ -171,10 +177,13 @@ const hollowRock: CatalogExercise = {
   animation: {
     cameraYaw: 8,
     posterIndex: 0,
-    keyframes: [
-      extendPose(hollowBody, { x: 3, pitch: -64 }),
-      extendPose(hollowBody, { x: -3, y: 15, pitch: -90 }),
-    ].map(pose => ({ pose, moveSeconds: 0.7, holdSeconds: 0 })),
+    keyframes: createKeyframes(
+      [
+        extendPose(hollowBody, { x: 3, pitch: -64 }),
+        extendPose(hollowBody, { x: -3, y: 15, pitch: -90 }),
+      ],
+      { moveSeconds: 0.7, holdSeconds: 0 },
+    ),
   },
 };
 

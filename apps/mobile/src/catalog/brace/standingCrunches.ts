@@ -1,6 +1,7 @@
-import { STANDING, aimLimb, extendPose, mirrorPose, reachTo } from '@repless/figure';
+import { STANDING, aimLimb, extendPose, reachTo } from '@repless/figure';
+import { createAlternatingKeyframes } from '../common/keyframes';
+import { HANDS_BEHIND_HEAD } from '../common/poses';
 import type { CatalogExercise } from '../types';
-import { HANDS_BEHIND_HEAD } from './poses';
 
 const standingTall = extendPose(STANDING, { arms: HANDS_BEHIND_HEAD });
 
@@ -24,12 +25,10 @@ const standingCrossCrunch: CatalogExercise = {
   animation: {
     cameraYaw: 48,
     posterIndex: 1,
-    keyframes: [
-      standingTall,
-      elbowToOppositeKnee,
-      standingTall,
-      mirrorPose(elbowToOppositeKnee),
-    ].map(pose => ({ pose, moveSeconds: 0.7, holdSeconds: 0.1 })),
+    keyframes: createAlternatingKeyframes([standingTall, elbowToOppositeKnee], {
+      moveSeconds: 0.7,
+      holdSeconds: 0.1,
+    }),
   },
 };
 
@@ -50,9 +49,10 @@ const standingSideCrunch: CatalogExercise = {
   animation: {
     cameraYaw: 90,
     posterIndex: 1,
-    keyframes: [standingTall, elbowToSideKnee, standingTall, mirrorPose(elbowToSideKnee)].map(
-      pose => ({ pose, moveSeconds: 0.7, holdSeconds: 0.1 }),
-    ),
+    keyframes: createAlternatingKeyframes([standingTall, elbowToSideKnee], {
+      moveSeconds: 0.7,
+      holdSeconds: 0.1,
+    }),
   },
 };
 

@@ -1,4 +1,10 @@
-import { HIGH_PLANK, aimLimb, extendPose, mirrorPose, plantFoot } from '@repless/figure';
+import { HIGH_PLANK, aimLimb, extendPose, plantFoot } from '@repless/figure';
+import {
+  alternateSides,
+  createAlternatingKeyframes,
+  createRoundTripKeyframes,
+} from '../common/keyframes';
+import { DOWNWARD_DOG } from '../common/poses';
 import type { CatalogExercise } from '../types';
 import { RAISED_PLANK } from './poses';
 
@@ -12,15 +18,11 @@ const mountainClimber: CatalogExercise = {
   sided: false,
   minSec: 10,
   posture: 'floor',
-  tags: ['wristLoad', 'cardio', 'jumping'],
+  tags: ['wristLoad', 'cardio', 'jumping', 'kneeLoad'],
   animation: {
     cameraYaw: 10,
     posterIndex: 0,
-    keyframes: [kneeToChest, mirrorPose(kneeToChest)].map(pose => ({
-      pose,
-      moveSeconds: 0.4,
-      holdSeconds: 0.05,
-    })),
+    keyframes: createAlternatingKeyframes([kneeToChest], { moveSeconds: 0.4, holdSeconds: 0.05 }),
   },
 };
 
@@ -41,11 +43,10 @@ const crossBodyMountainClimber: CatalogExercise = {
   animation: {
     cameraYaw: 40,
     posterIndex: 1,
-    keyframes: [RAISED_PLANK, kneeAcross, RAISED_PLANK, mirrorPose(kneeAcross)].map(pose => ({
-      pose,
+    keyframes: createAlternatingKeyframes([RAISED_PLANK, kneeAcross], {
       moveSeconds: 0.45,
       holdSeconds: 0.05,
-    })),
+    }),
   },
 };
 
@@ -58,11 +59,11 @@ const footBesideHand = extendPose(HIGH_PLANK, {
   headNod: -14,
   rightLeg: plantFoot(44, 35, { turn: 15, flare: 8 }),
 });
-const spiderSteps = [HIGH_PLANK, kneeOutside, footBesideHand, kneeOutside];
+const kneePassing = { pose: kneeOutside, moveSeconds: 0.45, holdSeconds: 0 };
 const spiderClimber: CatalogExercise = {
   id: 'spider_climber',
   pattern: 'crawl',
-  level: 'both',
+  level: 'advanced',
   sided: false,
   minSec: 15,
   posture: 'floor',
@@ -70,29 +71,39 @@ const spiderClimber: CatalogExercise = {
   animation: {
     cameraYaw: 6,
     posterIndex: 2,
-    keyframes: [...spiderSteps, ...spiderSteps.map(mirrorPose)].map((pose, index) => ({
-      pose,
-      moveSeconds: 0.45,
-      holdSeconds: index % 2 === 0 ? 0.3 : 0,
-    })),
+    keyframes: alternateSides([
+      { pose: HIGH_PLANK, moveSeconds: 0.45, holdSeconds: 0.3 },
+      kneePassing,
+      { pose: footBesideHand, moveSeconds: 0.45, holdSeconds: 0.3 },
+      kneePassing,
+    ]),
   },
 };
+
+const feetInFlight = extendPose(HIGH_PLANK, {
+  x: -1,
+  y: 49,
+  pitch: 80,
+  legs: plantFoot(-85, 23, { heel: 80, height: 10, bend: 2 }),
+});
+const feetApart = extendPose(HIGH_PLANK, { legs: plantFoot(-82, 38, { heel: 72, bend: 2 }) });
 
 const plankJack: CatalogExercise = {
   id: 'plank_jack',
   pattern: 'crawl',
-  level: 'both',
+  level: 'advanced',
   sided: false,
   minSec: 10,
   posture: 'floor',
-  tags: ['wristLoad', 'cardio', 'jumping'],
+  tags: ['wristLoad', 'cardio', 'jumping', 'kneeLoad'],
   animation: {
-    cameraYaw: -48,
-    posterIndex: 1,
-    keyframes: [
-      HIGH_PLANK,
-      extendPose(HIGH_PLANK, { legs: plantFoot(-82, 38, { heel: 72, bend: 2 }) }),
-    ].map(pose => ({ pose, moveSeconds: 0.35, holdSeconds: 0.1 })),
+    cameraYaw: -26,
+    cameraPitch: 28,
+    posterIndex: 2,
+    keyframes: createRoundTripKeyframes([HIGH_PLANK, feetInFlight, feetApart], {
+      moveSeconds: 0.2,
+      holdSeconds: 0,
+    }),
   },
 };
 
@@ -118,11 +129,10 @@ const plankSkiHops: CatalogExercise = {
   animation: {
     cameraYaw: 36,
     posterIndex: 3,
-    keyframes: [HIGH_PLANK, feetToSide, HIGH_PLANK, mirrorPose(feetToSide)].map(pose => ({
-      pose,
+    keyframes: createAlternatingKeyframes([HIGH_PLANK, feetToSide], {
       moveSeconds: 0.45,
       holdSeconds: 0.1,
-    })),
+    }),
   },
 };
 
@@ -139,15 +149,7 @@ const downwardDogKneeDrive: CatalogExercise = {
     posterIndex: 1,
     keyframes: [
       {
-        pose: extendPose(HIGH_PLANK, {
-          x: -36,
-          y: 80,
-          pitch: 136,
-          curl: -8,
-          headNod: 20,
-          leftLeg: plantFoot(-86, 8, { heel: 22, bend: 2 }),
-          rightLeg: aimLimb(-2, { endAngle: 45 }),
-        }),
+        pose: extendPose(DOWNWARD_DOG, { rightLeg: aimLimb(-2, { endAngle: 45 }) }),
         moveSeconds: 1.3,
         holdSeconds: 0.3,
       },
@@ -188,7 +190,7 @@ const pikeToeTap: CatalogExercise = {
   animation: {
     cameraYaw: 12,
     posterIndex: 1,
-    keyframes: [HIGH_PLANK, pikeTap, HIGH_PLANK, mirrorPose(pikeTap)].map(pose => ({ pose })),
+    keyframes: createAlternatingKeyframes([HIGH_PLANK, pikeTap]),
   },
 };
 

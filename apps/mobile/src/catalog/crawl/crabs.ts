@@ -1,12 +1,9 @@
+import { SEATED, aimLimb, extendPose, plantFoot, plantPalm, reachTo } from '@repless/figure';
 import {
-  SEATED,
-  aimLimb,
-  extendPose,
-  mirrorPose,
-  plantFoot,
-  plantPalm,
-  reachTo,
-} from '@repless/figure';
+  alternateSides,
+  createAlternatingKeyframes,
+  createRoundTripKeyframes,
+} from '../common/keyframes';
 import type { CatalogExercise } from '../types';
 
 const FINGERS_OUT = { turn: 95 };
@@ -47,11 +44,10 @@ const crabWalk: CatalogExercise = {
   animation: {
     cameraYaw: 12,
     posterIndex: 0,
-    keyframes: [crabStart, crabMiddle, crabEnd, crabMiddle].map(pose => ({
-      pose,
+    keyframes: createRoundTripKeyframes([crabStart, crabMiddle, crabEnd], {
       moveSeconds: 0.65,
       holdSeconds: 0.05,
-    })),
+    }),
   },
 };
 
@@ -81,11 +77,7 @@ const crabToeTouch: CatalogExercise = {
   animation: {
     cameraYaw: 14,
     posterIndex: 2,
-    keyframes: [...toeTouchSteps, ...toeTouchSteps.map(mirrorPose)].map(pose => ({
-      pose,
-      moveSeconds: 0.4,
-      holdSeconds: 0,
-    })),
+    keyframes: createAlternatingKeyframes(toeTouchSteps, { moveSeconds: 0.4, holdSeconds: 0 }),
   },
 };
 
@@ -119,10 +111,7 @@ const crabReach: CatalogExercise = {
   animation: {
     cameraYaw: 10,
     posterIndex: 2,
-    keyframes: [
-      ...crabReachKeyframes,
-      ...crabReachKeyframes.map(keyframe => ({ ...keyframe, pose: mirrorPose(keyframe.pose) })),
-    ],
+    keyframes: alternateSides(crabReachKeyframes),
   },
 };
 
@@ -138,11 +127,10 @@ const crabKicks: CatalogExercise = {
   animation: {
     cameraYaw: 12,
     posterIndex: 1,
-    keyframes: [crab, crabKick, crab, mirrorPose(crabKick)].map(pose => ({
-      pose,
+    keyframes: createAlternatingKeyframes([crab, crabKick], {
       moveSeconds: 0.5,
       holdSeconds: 0.05,
-    })),
+    }),
   },
 };
 

@@ -7,6 +7,7 @@ import {
   plantFoot,
   plantPalm,
 } from '@repless/figure';
+import { createKeyframes, createRoundTripKeyframes } from '../common/keyframes';
 import type { CatalogExercise } from '../types';
 import { BEAR } from './poses';
 
@@ -39,11 +40,10 @@ const bearCrawl: CatalogExercise = {
   animation: {
     cameraYaw: 10,
     posterIndex: 0,
-    keyframes: [bearStart, bearMiddle, bearEnd, bearMiddle].map(pose => ({
-      pose,
+    keyframes: createRoundTripKeyframes([bearStart, bearMiddle, bearEnd], {
       moveSeconds: 0.65,
       holdSeconds: 0.05,
-    })),
+    }),
   },
 };
 
@@ -77,11 +77,10 @@ const handsAndKneesCrawl: CatalogExercise = {
   animation: {
     cameraYaw: 10,
     posterIndex: 0,
-    keyframes: [kneelingStart, kneelingMiddle, kneelingEnd, kneelingMiddle].map(pose => ({
-      pose,
+    keyframes: createRoundTripKeyframes([kneelingStart, kneelingMiddle, kneelingEnd], {
       moveSeconds: 0.8,
       holdSeconds: 0.1,
-    })),
+    }),
   },
 };
 
@@ -110,13 +109,13 @@ const lateralBearCrawl: CatalogExercise = {
   posture: 'floor',
   tags: ['wristLoad', 'kneeLoad'],
   animation: {
-    cameraYaw: 50,
+    cameraYaw: 56,
+    cameraPitch: 20,
     posterIndex: 1,
-    keyframes: [bearNarrow, bearWide, bearShifted, bearWide].map(pose => ({
-      pose,
+    keyframes: createRoundTripKeyframes([bearNarrow, bearWide, bearShifted], {
       moveSeconds: 0.6,
       holdSeconds: 0.1,
-    })),
+    }),
   },
 };
 
@@ -152,11 +151,10 @@ const straightLegBearWalk: CatalogExercise = {
   animation: {
     cameraYaw: 10,
     posterIndex: 0,
-    keyframes: [pikeStart, pikeMiddle, pikeEnd, pikeMiddle].map(pose => ({
-      pose,
+    keyframes: createRoundTripKeyframes([pikeStart, pikeMiddle, pikeEnd], {
       moveSeconds: 0.75,
       holdSeconds: 0.05,
-    })),
+    }),
   },
 };
 
@@ -187,9 +185,10 @@ const armyCrawl: CatalogExercise = {
   posture: 'floor',
   tags: ['kneeLoad', 'upperBack'],
   animation: {
-    cameraYaw: -24,
+    cameraYaw: 10,
+    cameraPitch: 40,
     posterIndex: 0,
-    keyframes: [armyStart, armyEnd].map(pose => ({ pose, moveSeconds: 1.1 })),
+    keyframes: createKeyframes([armyStart, armyEnd], { moveSeconds: 1.1 }),
   },
 };
 
@@ -199,14 +198,14 @@ const lizardStart = extendPose(HIGH_PLANK, {
   headNod: -16,
   leftArm: plantPalm(68, 26, { flare: 30 }),
   rightArm: plantPalm(28, 26, { flare: 30 }),
-  rightLeg: plantFoot(-32, 28, { heel: 70, turn: 40, flare: 62 }),
+  rightLeg: plantFoot(-32, 28, { heel: 70, turn: 50, flare: 76 }),
   leftLeg: plantFoot(-76, 14, { heel: 72, flare: 30 }),
 });
 const lizardEnd = extendPose(lizardStart, {
   x: 42,
   rightArm: plantPalm(110, 26, { flare: 30 }),
   rightLeg: plantFoot(-32, 28, { heel: 72, flare: 30 }),
-  leftLeg: plantFoot(10, 28, { heel: 70, turn: 40, flare: 62 }),
+  leftLeg: plantFoot(10, 28, { heel: 70, turn: 50, flare: 76 }),
 });
 const lizardCrawl: CatalogExercise = {
   id: 'lizard_crawl',
@@ -217,9 +216,10 @@ const lizardCrawl: CatalogExercise = {
   posture: 'floor',
   tags: ['wristLoad', 'kneeLoad'],
   animation: {
-    cameraYaw: -14,
+    cameraYaw: -12,
+    cameraPitch: 34,
     posterIndex: 0,
-    keyframes: [lizardStart, lizardEnd].map(pose => ({ pose, moveSeconds: 1.2, holdSeconds: 0.3 })),
+    keyframes: createKeyframes([lizardStart, lizardEnd], { moveSeconds: 1.2, holdSeconds: 0.3 }),
   },
 };
 

@@ -7,6 +7,7 @@ import {
   plantFoot,
   plantPalm,
 } from '@repless/figure';
+import { createKeyframes } from '../common/keyframes';
 import type { CatalogExercise } from '../types';
 import { BEAR } from './poses';
 
@@ -129,11 +130,10 @@ const apeFlight = extendPose(apeHandsDown, {
   lean: 0,
   legs: aimLimb(126, { spread: 20, bend: 114, endAngle: 25 }),
 });
-const apeHop = [apeHandsDown, apeFlight, mirrorPose(apeHandsDown)].map(pose => ({
-  pose,
+const apeHop = createKeyframes([apeHandsDown, apeFlight, mirrorPose(apeHandsDown)], {
   moveSeconds: 0.38,
   holdSeconds: 0,
-}));
+});
 const lateralApe: CatalogExercise = {
   id: 'lateral_ape',
   pattern: 'crawl',

@@ -7,6 +7,7 @@ import {
   plantPalm,
   reachTo,
 } from '@repless/figure';
+import { createAlternatingKeyframes, createKeyframes } from '../common/keyframes';
 import type { CatalogExercise } from '../types';
 import { BEAR } from './poses';
 
@@ -22,10 +23,7 @@ const bearShoulderTap: CatalogExercise = {
   animation: {
     cameraYaw: 36,
     posterIndex: 1,
-    keyframes: [BEAR, bearTap, BEAR, mirrorPose(bearTap)].map(pose => ({
-      pose,
-      moveSeconds: 0.55,
-    })),
+    keyframes: createAlternatingKeyframes([BEAR, bearTap], { moveSeconds: 0.55 }),
   },
 };
 
@@ -72,8 +70,9 @@ const allFoursRockBack: CatalogExercise = {
   animation: {
     cameraYaw: 10,
     posterIndex: 1,
-    keyframes: [QUADRUPED, extendPose(QUADRUPED, { x: -31, y: 36, pitch: 86, headNod: -6 })].map(
-      pose => ({ pose, moveSeconds: 1.4, holdSeconds: 0.3 }),
+    keyframes: createKeyframes(
+      [QUADRUPED, extendPose(QUADRUPED, { x: -31, y: 36, pitch: 86, headNod: -6 })],
+      { moveSeconds: 1.4, holdSeconds: 0.3 },
     ),
   },
 };
@@ -149,11 +148,7 @@ const kickThrough: CatalogExercise = {
   animation: {
     cameraYaw: 40,
     posterIndex: 6,
-    keyframes: [...kickThroughSteps, ...kickThroughSteps.map(mirrorPose)].map(pose => ({
-      pose,
-      moveSeconds: 0.5,
-      holdSeconds: 0,
-    })),
+    keyframes: createAlternatingKeyframes(kickThroughSteps, { moveSeconds: 0.5, holdSeconds: 0 }),
   },
 };
 

@@ -4,10 +4,14 @@ import {
   STANDING,
   aimLimb,
   extendPose,
-  mirrorPose,
   plantFoot,
   plantPalm,
 } from '@repless/figure';
+import {
+  createAlternatingKeyframes,
+  createKeyframes,
+  createRoundTripKeyframes,
+} from '../common/keyframes';
 import type { CatalogExercise } from '../types';
 
 const HAND_STEP_TIMING = { moveSeconds: 0.5, holdSeconds: 0 };
@@ -71,14 +75,14 @@ const inchworm: CatalogExercise = {
   sided: false,
   minSec: 20,
   posture: 'floor',
-  tags: ['wristLoad', 'hinge', 'warmup'],
+  tags: ['wristLoad', 'hinge'],
   animation: {
     cameraYaw: 10,
     posterIndex: 4,
     keyframes: [
       { pose: inchwormStanding, moveSeconds: 0.9 },
       { pose: inchwormHinge, moveSeconds: 0.9, holdSeconds: 0 },
-      ...inchwormSteps.map(pose => ({ pose, ...HAND_STEP_TIMING })),
+      ...createKeyframes(inchwormSteps, HAND_STEP_TIMING),
     ],
   },
 };
@@ -116,9 +120,9 @@ const kneelingWalkout: CatalogExercise = {
     posterIndex: 2,
     keyframes: [
       { pose: QUADRUPED, moveSeconds: 0.5, holdSeconds: 0.4 },
-      ...[walkoutNear, walkoutFar].map(pose => ({ pose, ...HAND_STEP_TIMING })),
+      ...createKeyframes([walkoutNear, walkoutFar], HAND_STEP_TIMING),
       { pose: walkoutEnd, moveSeconds: 0.5, holdSeconds: 0.6 },
-      ...[walkoutFar, walkoutNear].map(pose => ({ pose, ...HAND_STEP_TIMING })),
+      ...createKeyframes([walkoutFar, walkoutNear], HAND_STEP_TIMING),
     ],
   },
 };
@@ -145,13 +149,13 @@ const lateralPlankWalk: CatalogExercise = {
   posture: 'floor',
   tags: ['wristLoad'],
   animation: {
-    cameraYaw: 50,
+    cameraYaw: -42,
+    cameraPitch: 26,
     posterIndex: 1,
-    keyframes: [plankNarrow, plankWide, plankShifted, plankWide].map(pose => ({
-      pose,
+    keyframes: createRoundTripKeyframes([plankNarrow, plankWide, plankShifted], {
       moveSeconds: 0.65,
       holdSeconds: 0.1,
-    })),
+    }),
   },
 };
 
@@ -172,15 +176,11 @@ const elephantWalk: CatalogExercise = {
   sided: false,
   minSec: 10,
   posture: 'floor',
-  tags: ['hinge', 'wristLoad', 'warmup', 'cooldown'],
+  tags: ['hinge', 'wristLoad', 'cooldown'],
   animation: {
     cameraYaw: 10,
     posterIndex: 0,
-    keyframes: [elephantStep, mirrorPose(elephantStep)].map(pose => ({
-      pose,
-      moveSeconds: 1,
-      holdSeconds: 0.5,
-    })),
+    keyframes: createAlternatingKeyframes([elephantStep], { moveSeconds: 1, holdSeconds: 0.5 }),
   },
 };
 

@@ -1,10 +1,14 @@
-import { STANDING, aimLimb, extendPose, mirrorPose, plantFoot, reachTo } from '@repless/figure';
+import { STANDING, aimLimb, extendPose, mirrorPose, plantFoot } from '@repless/figure';
+import {
+  createAlternatingKeyframes,
+  createKeyframes,
+  createRoundTripKeyframes,
+} from '../common/keyframes';
+import { CLASPED_HANDS } from '../common/poses';
 import type { CatalogExercise } from '../types';
 
-const HANDS_TOGETHER = { arms: reachTo(26, -6, 3, 25), grip: 1 };
-
 const duckStart = extendPose(STANDING, {
-  ...HANDS_TOGETHER,
+  ...CLASPED_HANDS,
   x: -8,
   y: 48,
   pitch: 24,
@@ -33,17 +37,16 @@ const duckWalk: CatalogExercise = {
   animation: {
     cameraYaw: 18,
     posterIndex: 0,
-    keyframes: [duckStart, duckMiddle, duckEnd, duckMiddle].map(pose => ({
-      pose,
+    keyframes: createRoundTripKeyframes([duckStart, duckMiddle, duckEnd], {
       moveSeconds: 0.75,
       holdSeconds: 0.05,
-    })),
+    }),
   },
 };
 
 const KNEE_OUT = { turn: 12, flare: 16 };
 const monsterStart = extendPose(STANDING, {
-  ...HANDS_TOGETHER,
+  ...CLASPED_HANDS,
   x: -8,
   y: 74,
   pitch: 26,
@@ -64,11 +67,10 @@ const monsterWalk: CatalogExercise = {
   animation: {
     cameraYaw: 48,
     posterIndex: 1,
-    keyframes: [monsterStart, monsterMiddle, monsterEnd, monsterMiddle].map(pose => ({
-      pose,
+    keyframes: createRoundTripKeyframes([monsterStart, monsterMiddle, monsterEnd], {
       moveSeconds: 0.7,
       holdSeconds: 0.1,
-    })),
+    }),
   },
 };
 
@@ -98,11 +100,10 @@ const lateralShuffle: CatalogExercise = {
   animation: {
     cameraYaw: 72,
     posterIndex: 1,
-    keyframes: [shuffleStart, shuffleWide, mirrorPose(shuffleStart), shuffleWide].map(pose => ({
-      pose,
+    keyframes: createKeyframes([shuffleStart, shuffleWide, mirrorPose(shuffleStart), shuffleWide], {
       moveSeconds: 0.35,
       holdSeconds: 0.03,
-    })),
+    }),
   },
 };
 
@@ -148,20 +149,14 @@ const heelWalk: CatalogExercise = {
   sided: false,
   minSec: 10,
   posture: 'standing',
-  tags: ['warmup', 'cooldown'],
+  tags: ['warmup'],
   animation: {
     cameraYaw: 10,
     posterIndex: 0,
-    keyframes: [
-      heelStart,
-      heelPassing,
-      heelMiddle,
-      heelPassingAgain,
-      heelEnd,
-      heelPassingAgain,
-      heelMiddle,
-      heelPassing,
-    ].map(pose => ({ pose, moveSeconds: 0.35, holdSeconds: 0 })),
+    keyframes: createRoundTripKeyframes(
+      [heelStart, heelPassing, heelMiddle, heelPassingAgain, heelEnd],
+      { moveSeconds: 0.35, holdSeconds: 0 },
+    ),
   },
 };
 
@@ -197,11 +192,7 @@ const grapevine: CatalogExercise = {
   animation: {
     cameraYaw: 90,
     posterIndex: 2,
-    keyframes: [...grapevineSteps, ...grapevineSteps.map(mirrorPose)].map(pose => ({
-      pose,
-      moveSeconds: 0.5,
-      holdSeconds: 0.05,
-    })),
+    keyframes: createAlternatingKeyframes(grapevineSteps, { moveSeconds: 0.5, holdSeconds: 0.05 }),
   },
 };
 

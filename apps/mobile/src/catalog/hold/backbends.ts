@@ -1,6 +1,5 @@
 import {
   PRONE,
-  STANDING,
   aimLimb,
   extendPose,
   plantFoot,
@@ -8,11 +7,11 @@ import {
   plantKnee,
   plantPalm,
 } from '@repless/figure';
+import { createHoldKeyframes } from '../common/keyframes';
+import { HANDS_ON_HIPS, TALL_KNEELING } from '../common/poses';
 import type { CatalogExercise } from '../types';
-import { createHoldAnimation } from './holdAnimation';
-import { HANDS_ON_HIPS } from './poses';
 
-const proneArmsOverhead = extendPose(PRONE, { arms: aimLimb(170, { spread: 12, endAngle: 80 }) });
+const proneArmsOverhead = extendPose(PRONE, { arms: aimLimb(168, { spread: 16, endAngle: 80 }) });
 
 const supermanHold: CatalogExercise = {
   id: 'superman_hold',
@@ -22,18 +21,22 @@ const supermanHold: CatalogExercise = {
   minSec: 10,
   posture: 'floor',
   tags: ['upperBack'],
-  animation: createHoldAnimation(
-    10,
-    proneArmsOverhead,
-    extendPose(proneArmsOverhead, {
-      y: 10.5,
-      pitch: 76,
-      curl: -36,
-      headNod: 8,
-      arms: aimLimb(166, { spread: 12, endAngle: 80 }),
-      legs: aimLimb(-12, { endAngle: 60 }),
-    }),
-  ),
+  animation: {
+    cameraYaw: 4,
+    cameraPitch: 28,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      proneArmsOverhead,
+      extendPose(proneArmsOverhead, {
+        y: 10.5,
+        pitch: 76,
+        curl: -36,
+        headNod: 0,
+        arms: aimLimb(162, { spread: 16, endAngle: 80 }),
+        legs: aimLimb(-10, { spread: 4, endAngle: 60 }),
+      }),
+    ),
+  },
 };
 
 const proneArmsAtSides = extendPose(PRONE, { arms: aimLimb(4, { spread: 10 }) });
@@ -46,18 +49,21 @@ const locustPose: CatalogExercise = {
   minSec: 10,
   posture: 'floor',
   tags: ['upperBack'],
-  animation: createHoldAnimation(
-    10,
-    proneArmsAtSides,
-    extendPose(proneArmsAtSides, {
-      y: 10.5,
-      pitch: 71,
-      curl: -42,
-      headNod: 4,
-      arms: aimLimb(-42, { spread: 8 }),
-      legs: aimLimb(-12, { endAngle: 60 }),
-    }),
-  ),
+  animation: {
+    cameraYaw: 10,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      proneArmsAtSides,
+      extendPose(proneArmsAtSides, {
+        y: 10.5,
+        pitch: 71,
+        curl: -42,
+        headNod: 4,
+        arms: aimLimb(-42, { spread: 8 }),
+        legs: aimLimb(-12, { endAngle: 60 }),
+      }),
+    ),
+  },
 };
 
 const anklesHeld = extendPose(PRONE, {
@@ -76,18 +82,21 @@ const bowPose: CatalogExercise = {
   minSec: 10,
   posture: 'floor',
   tags: ['upperBack', 'kneeLoad'],
-  animation: createHoldAnimation(
-    10,
-    anklesHeld,
-    extendPose(anklesHeld, {
-      y: 11,
-      pitch: 64,
-      curl: -60,
-      headNod: -8,
-      arms: aimLimb(-88, { spread: -2 }),
-      legs: aimLimb(-22, { spread: 3, bend: 108, endAngle: 55 }),
-    }),
-  ),
+  animation: {
+    cameraYaw: 10,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      anklesHeld,
+      extendPose(anklesHeld, {
+        y: 11,
+        pitch: 64,
+        curl: -60,
+        headNod: -8,
+        arms: aimLimb(-88, { spread: -2 }),
+        legs: aimLimb(-22, { spread: 3, bend: 108, endAngle: 55 }),
+      }),
+    ),
+  },
 };
 
 const sphinxRelaxed = extendPose(PRONE, {
@@ -107,11 +116,14 @@ const sphinxPose: CatalogExercise = {
   minSec: 10,
   posture: 'floor',
   tags: ['cooldown'],
-  animation: createHoldAnimation(
-    12,
-    sphinxRelaxed,
-    extendPose(sphinxRelaxed, { pitch: 60, curl: -48, headNod: -18 }),
-  ),
+  animation: {
+    cameraYaw: 12,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      sphinxRelaxed,
+      extendPose(sphinxRelaxed, { pitch: 60, curl: -48, headNod: -18 }),
+    ),
+  },
 };
 
 const proneHandsByRibs = extendPose(PRONE, {
@@ -129,22 +141,24 @@ const upwardDog: CatalogExercise = {
   minSec: 10,
   posture: 'floor',
   tags: ['wristLoad'],
-  animation: createHoldAnimation(
-    10,
-    proneHandsByRibs,
-    extendPose(proneHandsByRibs, {
-      x: -1,
-      y: 23,
-      pitch: 40,
-      curl: -62,
-      headNod: -12,
-      arms: plantPalm(27, 23, { flare: 10, bend: 5 }),
-    }),
-  ),
+  animation: {
+    cameraYaw: 10,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      proneHandsByRibs,
+      extendPose(proneHandsByRibs, {
+        x: -1,
+        y: 23,
+        pitch: 40,
+        curl: -62,
+        headNod: -12,
+        arms: plantPalm(27, 23, { flare: 10, bend: 5 }),
+      }),
+    ),
+  },
 };
 
-const tallKneeling = extendPose(STANDING, {
-  y: 49,
+const kneelingToesTucked = extendPose(TALL_KNEELING, {
   arms: HANDS_ON_HIPS,
   legs: plantKnee(0, 10, { heel: 85 }),
 });
@@ -157,11 +171,20 @@ const camelPose: CatalogExercise = {
   minSec: 15,
   posture: 'floor',
   tags: ['kneeLoad'],
-  animation: createHoldAnimation(
-    10,
-    tallKneeling,
-    extendPose(tallKneeling, { x: 3, pitch: -40, curl: -62, headNod: 14, arms: aimLimb(-84) }),
-  ),
+  animation: {
+    cameraYaw: 10,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      kneelingToesTucked,
+      extendPose(kneelingToesTucked, {
+        x: 3,
+        pitch: -40,
+        curl: -62,
+        headNod: 14,
+        arms: aimLimb(-84),
+      }),
+    ),
+  },
 };
 
 export const BACKBENDS: CatalogExercise[] = [

@@ -8,8 +8,9 @@ import {
   plantKnee,
   plantPalm,
 } from '@repless/figure';
+import { createHoldKeyframes } from '../common/keyframes';
+import { DOWNWARD_DOG } from '../common/poses';
 import type { CatalogExercise } from '../types';
-import { createHoldAnimation } from './holdAnimation';
 
 const forearmPlank: CatalogExercise = {
   id: 'forearm_plank',
@@ -19,11 +20,14 @@ const forearmPlank: CatalogExercise = {
   minSec: 10,
   posture: 'floor',
   tags: [],
-  animation: createHoldAnimation(
-    12,
-    extendPose(FOREARM_PLANK, { x: -1, y: 26, legs: plantFoot(-86, 8, { heel: 72, bend: 36 }) }),
-    FOREARM_PLANK,
-  ),
+  animation: {
+    cameraYaw: 12,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      extendPose(FOREARM_PLANK, { x: -1, y: 26, legs: plantFoot(-86, 8, { heel: 72, bend: 36 }) }),
+      FOREARM_PLANK,
+    ),
+  },
 };
 
 const highPlank: CatalogExercise = {
@@ -34,16 +38,19 @@ const highPlank: CatalogExercise = {
   minSec: 10,
   posture: 'floor',
   tags: ['wristLoad'],
-  animation: createHoldAnimation(
-    12,
-    extendPose(HIGH_PLANK, {
-      x: -9,
-      y: 38,
-      pitch: 66,
-      legs: plantFoot(-86, 8, { heel: 72, bend: 56 }),
-    }),
-    HIGH_PLANK,
-  ),
+  animation: {
+    cameraYaw: 12,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      extendPose(HIGH_PLANK, {
+        x: -9,
+        y: 38,
+        pitch: 66,
+        legs: plantFoot(-86, 8, { heel: 72, bend: 56 }),
+      }),
+      HIGH_PLANK,
+    ),
+  },
 };
 
 const kneePlankTop = extendPose(FOREARM_PLANK, { y: 23, pitch: 77, legs: plantKnee(-39, 8) });
@@ -56,11 +63,14 @@ const kneePlank: CatalogExercise = {
   minSec: 10,
   posture: 'floor',
   tags: ['kneeLoad'],
-  animation: createHoldAnimation(
-    12,
-    extendPose(kneePlankTop, { x: 5, y: 11, pitch: 62, curl: -30 }),
-    kneePlankTop,
-  ),
+  animation: {
+    cameraYaw: 12,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      extendPose(kneePlankTop, { x: 5, y: 11, pitch: 62, curl: -30 }),
+      kneePlankTop,
+    ),
+  },
 };
 
 const singleLegPlank: CatalogExercise = {
@@ -71,11 +81,14 @@ const singleLegPlank: CatalogExercise = {
   minSec: 10,
   posture: 'floor',
   tags: [],
-  animation: createHoldAnimation(
-    10,
-    FOREARM_PLANK,
-    extendPose(FOREARM_PLANK, { rightLeg: aimLimb(-20, { bend: 2 }) }),
-  ),
+  animation: {
+    cameraYaw: 10,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      FOREARM_PLANK,
+      extendPose(FOREARM_PLANK, { rightLeg: aimLimb(-20, { bend: 2 }) }),
+    ),
+  },
 };
 
 const lowPushUpHold: CatalogExercise = {
@@ -86,17 +99,20 @@ const lowPushUpHold: CatalogExercise = {
   minSec: 10,
   posture: 'floor',
   tags: ['wristLoad'],
-  animation: createHoldAnimation(
-    10,
-    extendPose(HIGH_PLANK, { arms: plantPalm(34, 21, { bend: 4, flare: 8 }) }),
-    extendPose(HIGH_PLANK, {
-      x: 5,
-      y: 28,
-      pitch: 82,
-      arms: plantPalm(34, 21, { bend: 98, flare: 8 }),
-      legs: plantFoot(-86, 8, { heel: 84, bend: 2 }),
-    }),
-  ),
+  animation: {
+    cameraYaw: 10,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      extendPose(HIGH_PLANK, { arms: plantPalm(34, 21, { bend: 4, flare: 8 }) }),
+      extendPose(HIGH_PLANK, {
+        x: 5,
+        y: 28,
+        pitch: 82,
+        arms: plantPalm(34, 21, { bend: 98, flare: 8 }),
+        legs: plantFoot(-86, 8, { heel: 84, bend: 2 }),
+      }),
+    ),
+  },
 };
 
 const toesTucked = extendPose(QUADRUPED, { y: 49.5, legs: plantFoot(-45, 9, { heel: 76 }) });
@@ -109,11 +125,11 @@ const bearHold: CatalogExercise = {
   minSec: 10,
   posture: 'floor',
   tags: ['wristLoad', 'kneeLoad'],
-  animation: createHoldAnimation(
-    12,
-    toesTucked,
-    extendPose(toesTucked, { x: 1, y: 58, pitch: 90 }),
-  ),
+  animation: {
+    cameraYaw: 12,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(toesTucked, extendPose(toesTucked, { x: 1, y: 58, pitch: 90 })),
+  },
 };
 
 const dolphinStart = extendPose(FOREARM_PLANK, {
@@ -127,47 +143,44 @@ const dolphinStart = extendPose(FOREARM_PLANK, {
 const dolphinPose: CatalogExercise = {
   id: 'dolphin_pose',
   pattern: 'hold',
-  level: 'both',
+  level: 'advanced',
   sided: false,
   minSec: 15,
   posture: 'floor',
   tags: ['upperBack', 'kneeLoad'],
-  animation: createHoldAnimation(
-    8,
-    dolphinStart,
-    extendPose(dolphinStart, {
-      x: 12,
-      y: 74,
-      pitch: 146,
-      curl: -4,
-      headNod: -18,
-      legs: plantFoot(-42, 8, { heel: 42, bend: 4 }),
-    }),
-  ),
+  animation: {
+    cameraYaw: 8,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      dolphinStart,
+      extendPose(dolphinStart, {
+        x: 12,
+        y: 74,
+        pitch: 146,
+        curl: -4,
+        headNod: -18,
+        legs: plantFoot(-42, 8, { heel: 42, bend: 4 }),
+      }),
+    ),
+  },
 };
-
-const downwardDog = extendPose(HIGH_PLANK, {
-  x: -36,
-  y: 80,
-  pitch: 136,
-  curl: -8,
-  headNod: 20,
-  legs: plantFoot(-86, 8, { heel: 22, bend: 2 }),
-});
 
 const threeLeggedDog: CatalogExercise = {
   id: 'three_legged_dog',
   pattern: 'hold',
-  level: 'both',
+  level: 'advanced',
   sided: true,
   minSec: 10,
   posture: 'floor',
   tags: ['wristLoad'],
-  animation: createHoldAnimation(
-    8,
-    downwardDog,
-    extendPose(downwardDog, { rightLeg: aimLimb(4, { bend: 2, endAngle: 45 }) }),
-  ),
+  animation: {
+    cameraYaw: 8,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      DOWNWARD_DOG,
+      extendPose(DOWNWARD_DOG, { rightLeg: aimLimb(4, { bend: 2, endAngle: 45 }) }),
+    ),
+  },
 };
 
 export const PLANKS: CatalogExercise[] = [

@@ -7,9 +7,9 @@ import {
   plantKnee,
   plantPalm,
 } from '@repless/figure';
+import { createHoldKeyframes } from '../common/keyframes';
+import { HANDS_ON_HIPS } from '../common/poses';
 import type { CatalogExercise } from '../types';
-import { createHoldAnimation } from './holdAnimation';
-import { HANDS_ON_HIPS } from './poses';
 
 const TOP_ARM_RAISED = aimLimb(0, { spread: 94, endAngle: -70 });
 
@@ -21,18 +21,21 @@ const sidePlank: CatalogExercise = {
   minSec: 10,
   posture: 'floor',
   tags: [],
-  animation: createHoldAnimation(
-    0,
-    SIDE_LYING,
-    extendPose(SIDE_LYING, {
-      y: 34,
-      pitch: 75,
-      sideBend: -2,
-      rightArm: TOP_ARM_RAISED,
-      leftLeg: plantFoot(-92, -12, { heel: 78, edge: 90, bend: 2 }),
-      rightLeg: plantFoot(-92, 12, { heel: 78, edge: 90, height: 9 }),
-    }),
-  ),
+  animation: {
+    cameraYaw: 0,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      SIDE_LYING,
+      extendPose(SIDE_LYING, {
+        y: 34,
+        pitch: 75,
+        sideBend: -2,
+        rightArm: TOP_ARM_RAISED,
+        leftLeg: plantFoot(-92, -12, { heel: 78, edge: 90, bend: 2 }),
+        rightLeg: plantFoot(-92, 12, { heel: 78, edge: 90, height: 9 }),
+      }),
+    ),
+  },
 };
 
 const sideLyingKneesBent = extendPose(SIDE_LYING, {
@@ -49,11 +52,14 @@ const kneeSidePlank: CatalogExercise = {
   minSec: 10,
   posture: 'floor',
   tags: ['kneeLoad'],
-  animation: createHoldAnimation(
-    -10,
-    sideLyingKneesBent,
-    extendPose(sideLyingKneesBent, { y: 27, pitch: 67, sideBend: 0, rightArm: HANDS_ON_HIPS }),
-  ),
+  animation: {
+    cameraYaw: -10,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      sideLyingKneesBent,
+      extendPose(sideLyingKneesBent, { y: 27, pitch: 67, sideBend: 0, rightArm: HANDS_ON_HIPS }),
+    ),
+  },
 };
 
 const highSidePlank = extendPose(SIDE_LYING, {
@@ -73,20 +79,23 @@ const starSidePlank: CatalogExercise = {
   minSec: 10,
   posture: 'floor',
   tags: ['wristLoad'],
-  animation: createHoldAnimation(
-    0,
-    highSidePlank,
-    extendPose(highSidePlank, {
-      rightArm: aimLimb(0, { spread: 108, endAngle: -70 }),
-      rightLeg: aimLimb(0, { spread: 42, bend: 2, endAngle: 5 }),
-    }),
-  ),
+  animation: {
+    cameraYaw: 0,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      highSidePlank,
+      extendPose(highSidePlank, {
+        rightArm: aimLimb(0, { spread: 108, endAngle: -70 }),
+        rightLeg: aimLimb(0, { spread: 42, bend: 2, endAngle: 5 }),
+      }),
+    ),
+  },
 };
 
 const seatedHandsBehind = extendPose(SEATED, {
-  x: 6,
+  x: 3,
   y: 11,
-  pitch: -30,
+  pitch: -28,
   headNod: 18,
   arms: plantPalm(-24, 22),
   legs: plantFoot(105, 8, { heel: -45 }),
@@ -100,18 +109,21 @@ const reversePlank: CatalogExercise = {
   minSec: 10,
   posture: 'floor',
   tags: ['wristLoad'],
-  animation: createHoldAnimation(
-    10,
-    seatedHandsBehind,
-    extendPose(seatedHandsBehind, {
-      x: 13,
-      y: 38,
-      pitch: -66,
-      headNod: 14,
-      arms: plantPalm(-24, 22, { bend: 4 }),
-      legs: plantFoot(105, 8, { heel: -18, bend: 2 }),
-    }),
-  ),
+  animation: {
+    cameraYaw: 10,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      seatedHandsBehind,
+      extendPose(seatedHandsBehind, {
+        x: 13,
+        y: 38,
+        pitch: -66,
+        headNod: 14,
+        arms: plantPalm(-24, 22, { bend: 4 }),
+        legs: plantFoot(105, 8, { heel: -18, bend: 2 }),
+      }),
+    ),
+  },
 };
 
 const seatedKneesBent = extendPose(seatedHandsBehind, { legs: plantFoot(72, 11) });
@@ -124,17 +136,20 @@ const crabHold: CatalogExercise = {
   minSec: 10,
   posture: 'floor',
   tags: ['wristLoad'],
-  animation: createHoldAnimation(
-    12,
-    seatedKneesBent,
-    extendPose(seatedKneesBent, {
-      x: 20,
-      y: 48,
-      pitch: -78,
-      headNod: 22,
-      arms: plantPalm(-24, 22, { bend: 4 }),
-    }),
-  ),
+  animation: {
+    cameraYaw: 12,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      seatedKneesBent,
+      extendPose(seatedKneesBent, {
+        x: 20,
+        y: 48,
+        pitch: -78,
+        headNod: 22,
+        arms: plantPalm(-24, 22, { bend: 4 }),
+      }),
+    ),
+  },
 };
 
 export const SIDE_AND_REVERSE_PLANKS: CatalogExercise[] = [

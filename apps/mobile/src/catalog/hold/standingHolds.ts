@@ -1,9 +1,13 @@
 import { STANDING, aimLimb, extendPose, plantFoot, reachTo } from '@repless/figure';
+import { createHoldKeyframes } from '../common/keyframes';
+import {
+  CLASPED_HANDS,
+  SPLIT_SQUAT_BOTTOM,
+  SPLIT_SQUAT_TOP,
+  SQUAT_BOTTOM,
+  SQUAT_TOP,
+} from '../common/poses';
 import type { CatalogExercise } from '../types';
-import { createHoldAnimation } from './holdAnimation';
-import { HANDS_ON_HIPS } from './poses';
-
-const CLASPED_HANDS = { arms: reachTo(27, -4, 4, 25), grip: 1 };
 
 const squatHold: CatalogExercise = {
   id: 'squat_hold',
@@ -13,19 +17,14 @@ const squatHold: CatalogExercise = {
   minSec: 10,
   posture: 'standing',
   tags: ['kneeLoad'],
-  animation: createHoldAnimation(
-    28,
-    extendPose(STANDING, { ...CLASPED_HANDS, legs: plantFoot(10, 18, { turn: 14, bend: 5 }) }),
-    extendPose(STANDING, {
-      ...CLASPED_HANDS,
-      x: -26,
-      y: 55,
-      pitch: 34,
-      curl: -12,
-      headNod: -20,
-      legs: plantFoot(10, 18, { turn: 14, flare: 12 }),
-    }),
-  ),
+  animation: {
+    cameraYaw: 28,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      extendPose(SQUAT_TOP, CLASPED_HANDS),
+      extendPose(SQUAT_BOTTOM, { ...CLASPED_HANDS, x: -26, y: 55, pitch: 34 }),
+    ),
+  },
 };
 
 const deepSquatHold: CatalogExercise = {
@@ -36,23 +35,26 @@ const deepSquatHold: CatalogExercise = {
   minSec: 15,
   posture: 'standing',
   tags: ['kneeLoad'],
-  animation: createHoldAnimation(
-    78,
-    extendPose(STANDING, {
-      ...CLASPED_HANDS,
-      y: 93,
-      legs: plantFoot(10, 27, { turn: 28, bend: 5 }),
-    }),
-    extendPose(STANDING, {
-      x: -19,
-      y: 29,
-      pitch: 26,
-      headNod: -20,
-      grip: 1,
-      arms: reachTo(27, -8, 4, 45),
-      legs: plantFoot(10, 27, { turn: 28, flare: 22 }),
-    }),
-  ),
+  animation: {
+    cameraYaw: 78,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      extendPose(STANDING, {
+        ...CLASPED_HANDS,
+        y: 93,
+        legs: plantFoot(10, 27, { turn: 28, bend: 5 }),
+      }),
+      extendPose(STANDING, {
+        x: -19,
+        y: 29,
+        pitch: 26,
+        headNod: -20,
+        grip: 1,
+        arms: reachTo(27, -8, 4, 45),
+        legs: plantFoot(10, 27, { turn: 28, flare: 22 }),
+      }),
+    ),
+  },
 };
 
 const goddessPose: CatalogExercise = {
@@ -63,27 +65,21 @@ const goddessPose: CatalogExercise = {
   minSec: 10,
   posture: 'standing',
   tags: ['kneeLoad'],
-  animation: createHoldAnimation(
-    86,
-    extendPose(STANDING, { y: 87, legs: plantFoot(8, 52, { turn: 55, bend: 5, flare: 55 }) }),
-    extendPose(STANDING, {
-      x: -6,
-      y: 62,
-      pitch: 4,
-      arms: aimLimb(0, { spread: 86, rotation: 90, bend: 90, endAngle: 80 }),
-      legs: plantFoot(8, 52, { turn: 55, flare: 60 }),
-    }),
-  ),
+  animation: {
+    cameraYaw: 86,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      extendPose(STANDING, { y: 87, legs: plantFoot(8, 52, { turn: 55, bend: 5, flare: 55 }) }),
+      extendPose(STANDING, {
+        x: -6,
+        y: 62,
+        pitch: 4,
+        arms: aimLimb(0, { spread: 86, rotation: 90, bend: 90, endAngle: 80 }),
+        legs: plantFoot(8, 52, { turn: 55, flare: 60 }),
+      }),
+    ),
+  },
 };
-
-const splitStance = extendPose(STANDING, {
-  x: -36,
-  y: 84,
-  pitch: 3,
-  arms: HANDS_ON_HIPS,
-  leftLeg: plantFoot(-88, 11, { heel: 56 }),
-  rightLeg: plantFoot(12, 11),
-});
 
 const lungeHold: CatalogExercise = {
   id: 'lunge_hold',
@@ -93,11 +89,11 @@ const lungeHold: CatalogExercise = {
   minSec: 10,
   posture: 'standing',
   tags: ['kneeLoad'],
-  animation: createHoldAnimation(
-    12,
-    splitStance,
-    extendPose(splitStance, { x: -40, y: 55, leftLeg: plantFoot(-88, 11, { heel: 74 }) }),
-  ),
+  animation: {
+    cameraYaw: 34,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(SPLIT_SQUAT_TOP, extendPose(SPLIT_SQUAT_BOTTOM, CLASPED_HANDS)),
+  },
 };
 
 const tArmHold: CatalogExercise = {
@@ -108,11 +104,14 @@ const tArmHold: CatalogExercise = {
   minSec: 15,
   posture: 'standing',
   tags: ['upperBack'],
-  animation: createHoldAnimation(
-    84,
-    STANDING,
-    extendPose(STANDING, { arms: aimLimb(0, { spread: 90, bend: 2, endAngle: 0 }) }),
-  ),
+  animation: {
+    cameraYaw: 84,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      STANDING,
+      extendPose(STANDING, { arms: aimLimb(0, { spread: 90, bend: 2, endAngle: 0 }) }),
+    ),
+  },
 };
 
 const feetTogether = extendPose(STANDING, { legs: plantFoot(10, 7, { bend: 4 }) });
@@ -125,19 +124,22 @@ const mountainPose: CatalogExercise = {
   minSec: 10,
   posture: 'standing',
   tags: ['cooldown'],
-  animation: createHoldAnimation(
-    70,
-    extendPose(feetTogether, {
-      pitch: 3,
-      curl: 18,
-      headNod: 8,
-      arms: aimLimb(12, { spread: 6, bend: 14 }),
-    }),
-    extendPose(feetTogether, {
-      curl: -6,
-      arms: aimLimb(0, { spread: 18, rotation: 70, endAngle: -15 }),
-    }),
-  ),
+  animation: {
+    cameraYaw: 70,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      extendPose(feetTogether, {
+        pitch: 3,
+        curl: 18,
+        headNod: 8,
+        arms: aimLimb(12, { spread: 6, bend: 14 }),
+      }),
+      extendPose(feetTogether, {
+        curl: -6,
+        arms: aimLimb(0, { spread: 18, rotation: 70, endAngle: -15 }),
+      }),
+    ),
+  },
 };
 
 export const STANDING_HOLDS: CatalogExercise[] = [

@@ -1,8 +1,7 @@
 import { SEATED, SUPINE, aimLimb, extendPose, reachTo } from '@repless/figure';
+import { createHoldKeyframes } from '../common/keyframes';
+import { BRIDGE_TOP, SUPINE_FROM_PELVIS } from '../common/poses';
 import type { CatalogExercise } from '../types';
-import { createHoldAnimation } from './holdAnimation';
-
-const supineFromPelvis = extendPose(SUPINE, { origin: 'pelvis', x: 0, y: 11.5 });
 
 const hollowHold: CatalogExercise = {
   id: 'hollow_hold',
@@ -12,23 +11,26 @@ const hollowHold: CatalogExercise = {
   minSec: 10,
   posture: 'floor',
   tags: [],
-  animation: createHoldAnimation(
-    8,
-    extendPose(supineFromPelvis, {
-      arms: aimLimb(176, { spread: 10 }),
-      legs: aimLimb(-1, { bend: 2, endAngle: 40 }),
-    }),
-    extendPose(supineFromPelvis, {
-      pitch: -77,
-      curl: 34,
-      headNod: 26,
-      arms: aimLimb(192, { spread: 10 }),
-      legs: aimLimb(16, { bend: 2, endAngle: 55 }),
-    }),
-  ),
+  animation: {
+    cameraYaw: 8,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      extendPose(SUPINE_FROM_PELVIS, {
+        arms: aimLimb(176, { spread: 10 }),
+        legs: aimLimb(-1, { bend: 2, endAngle: 40 }),
+      }),
+      extendPose(SUPINE_FROM_PELVIS, {
+        pitch: -77,
+        curl: 34,
+        headNod: 26,
+        arms: aimLimb(192, { spread: 10 }),
+        legs: aimLimb(16, { bend: 2, endAngle: 55 }),
+      }),
+    ),
+  },
 };
 
-const supineKneesBent = extendPose(supineFromPelvis, { arms: aimLimb(2, { spread: 12 }) });
+const supineKneesBent = extendPose(SUPINE_FROM_PELVIS, { arms: aimLimb(2, { spread: 12 }) });
 
 const tuckHollowHold: CatalogExercise = {
   id: 'tuck_hollow_hold',
@@ -38,17 +40,20 @@ const tuckHollowHold: CatalogExercise = {
   minSec: 10,
   posture: 'floor',
   tags: [],
-  animation: createHoldAnimation(
-    10,
-    supineKneesBent,
-    extendPose(supineKneesBent, {
-      pitch: -73,
-      curl: 44,
-      headNod: 10,
-      arms: aimLimb(46, { spread: 10 }),
-      legs: aimLimb(100, { bend: 108, endAngle: 45 }),
-    }),
-  ),
+  animation: {
+    cameraYaw: 10,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      supineKneesBent,
+      extendPose(supineKneesBent, {
+        pitch: -73,
+        curl: 44,
+        headNod: 10,
+        arms: aimLimb(46, { spread: 10 }),
+        legs: aimLimb(100, { bend: 108, endAngle: 45 }),
+      }),
+    ),
+  },
 };
 
 const boatPose: CatalogExercise = {
@@ -59,18 +64,21 @@ const boatPose: CatalogExercise = {
   minSec: 10,
   posture: 'floor',
   tags: [],
-  animation: createHoldAnimation(
-    12,
-    extendPose(SEATED, { y: 10.5, pitch: -14, arms: aimLimb(55, { spread: 10 }) }),
-    extendPose(SEATED, {
-      y: 11,
-      pitch: -36,
-      curl: -4,
-      headNod: 24,
-      arms: aimLimb(52, { spread: 8 }),
-      legs: aimLimb(96, { bend: 6, endAngle: 50 }),
-    }),
-  ),
+  animation: {
+    cameraYaw: 12,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      extendPose(SEATED, { y: 10.5, pitch: -14, arms: aimLimb(55, { spread: 10 }) }),
+      extendPose(SEATED, {
+        y: 11,
+        pitch: -36,
+        curl: -4,
+        headNod: 24,
+        arms: aimLimb(52, { spread: 8 }),
+        legs: aimLimb(96, { bend: 6, endAngle: 50 }),
+      }),
+    ),
+  },
 };
 
 const gluteBridgeHold: CatalogExercise = {
@@ -80,12 +88,15 @@ const gluteBridgeHold: CatalogExercise = {
   sided: false,
   minSec: 10,
   posture: 'floor',
-  tags: [],
-  animation: createHoldAnimation(
-    22,
-    SUPINE,
-    extendPose(SUPINE, { y: 10.5, pitch: -120, curl: 6, headNod: 34 }),
-  ),
+  tags: ['hinge'],
+  animation: {
+    cameraYaw: 22,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      SUPINE,
+      extendPose(BRIDGE_TOP, { pitch: -120, curl: 6, headNod: 34 }),
+    ),
+  },
 };
 
 const exhaled = extendPose(SUPINE, {

@@ -1,11 +1,11 @@
 import { STANDING, aimLimb, extendPose, plantFoot } from '@repless/figure';
+import { createHoldKeyframes } from '../common/keyframes';
 import type { CatalogExercise } from '../types';
-import { createHoldAnimation } from './holdAnimation';
 
 const warriorOneStance = extendPose(STANDING, {
   y: 85,
   leftLeg: plantFoot(-40, 20, { turn: 55, bend: 4, flare: 25 }),
-  rightLeg: plantFoot(64, 11),
+  rightLeg: plantFoot(68, 11),
 });
 
 const warriorOne: CatalogExercise = {
@@ -16,18 +16,21 @@ const warriorOne: CatalogExercise = {
   minSec: 15,
   posture: 'standing',
   tags: ['kneeLoad'],
-  animation: createHoldAnimation(
-    14,
-    extendPose(warriorOneStance, { x: 1, y: 80 }),
-    extendPose(warriorOneStance, {
-      x: 12,
-      y: 70,
-      pitch: 6,
-      curl: -16,
-      headNod: -6,
-      arms: aimLimb(170, { spread: 6 }),
-    }),
-  ),
+  animation: {
+    cameraYaw: 26,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      extendPose(warriorOneStance, { x: 1, y: 80 }),
+      extendPose(warriorOneStance, {
+        x: 14,
+        y: 67,
+        pitch: 6,
+        curl: -16,
+        headNod: -6,
+        arms: aimLimb(180, { spread: 12 }),
+      }),
+    ),
+  },
 };
 
 const ARMS_WIDE = aimLimb(0, { spread: 90, bend: 2, endAngle: 0 });
@@ -51,11 +54,14 @@ const warriorTwo: CatalogExercise = {
   minSec: 15,
   posture: 'standing',
   tags: ['kneeLoad'],
-  animation: createHoldAnimation(
-    4,
-    extendPose(wideStance, { arms: aimLimb(0, { spread: 16 }) }),
-    warriorTwoHeld,
-  ),
+  animation: {
+    cameraYaw: 4,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      extendPose(wideStance, { arms: aimLimb(0, { spread: 16 }) }),
+      warriorTwoHeld,
+    ),
+  },
 };
 
 const reverseWarrior: CatalogExercise = {
@@ -66,17 +72,20 @@ const reverseWarrior: CatalogExercise = {
   minSec: 15,
   posture: 'standing',
   tags: ['kneeLoad'],
-  animation: createHoldAnimation(
-    4,
-    warriorTwoHeld,
-    extendPose(warriorTwoHeld, {
-      pitch: -10,
-      sideBend: 28,
-      headTurn: -45,
-      leftArm: aimLimb(0, { spread: 168, rotation: 90, bend: 14, endAngle: 0 }),
-      rightArm: aimLimb(0, { spread: 58, endAngle: 0 }),
-    }),
-  ),
+  animation: {
+    cameraYaw: 4,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      warriorTwoHeld,
+      extendPose(warriorTwoHeld, {
+        pitch: -10,
+        sideBend: 28,
+        headTurn: -45,
+        leftArm: aimLimb(0, { spread: 168, rotation: 90, bend: 14, endAngle: 0 }),
+        rightArm: aimLimb(0, { spread: 58, endAngle: 0 }),
+      }),
+    ),
+  },
 };
 
 const triangleStance = extendPose(wideStance, {
@@ -93,19 +102,22 @@ const trianglePose: CatalogExercise = {
   minSec: 15,
   posture: 'standing',
   tags: ['hinge'],
-  animation: createHoldAnimation(
-    4,
-    triangleStance,
-    extendPose(triangleStance, {
-      x: -7,
-      y: 81,
-      pitch: 68,
-      sideBend: -14,
-      headTurn: 20,
-      leftArm: aimLimb(6, { spread: 80, endAngle: -40 }),
-      rightArm: aimLimb(0, { spread: 98, endAngle: -70 }),
-    }),
-  ),
+  animation: {
+    cameraYaw: 4,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      triangleStance,
+      extendPose(triangleStance, {
+        x: -7,
+        y: 81,
+        pitch: 68,
+        sideBend: -14,
+        headTurn: 20,
+        leftArm: aimLimb(6, { spread: 80, endAngle: -40 }),
+        rightArm: aimLimb(0, { spread: 98, endAngle: -70 }),
+      }),
+    ),
+  },
 };
 
 const extendedSideAngle: CatalogExercise = {
@@ -116,19 +128,22 @@ const extendedSideAngle: CatalogExercise = {
   minSec: 15,
   posture: 'standing',
   tags: ['kneeLoad'],
-  animation: createHoldAnimation(
-    4,
-    warriorTwoHeld,
-    extendPose(warriorTwoHeld, {
-      x: 11,
-      y: 64,
-      pitch: 46,
-      headTurn: 10,
-      leftArm: aimLimb(0, { spread: 48, bend: 85, rotation: -25 }),
-      rightArm: aimLimb(0, { spread: 176, rotation: 90, endAngle: 0 }),
-      leftLeg: plantFoot(73, 2, { flare: 5 }),
-    }),
-  ),
+  animation: {
+    cameraYaw: 4,
+    posterIndex: 1,
+    keyframes: createHoldKeyframes(
+      warriorTwoHeld,
+      extendPose(warriorTwoHeld, {
+        x: 11,
+        y: 64,
+        pitch: 46,
+        headTurn: 10,
+        leftArm: aimLimb(0, { spread: 48, bend: 85, rotation: -25 }),
+        rightArm: aimLimb(0, { spread: 176, rotation: 90, endAngle: 0 }),
+        leftLeg: plantFoot(73, 2, { flare: 5 }),
+      }),
+    ),
+  },
 };
 
 export const WARRIORS: CatalogExercise[] = [

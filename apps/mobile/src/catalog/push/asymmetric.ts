@@ -1,5 +1,5 @@
 import { aimLimb, extendPose, plantFoot, plantPalm } from '@repless/figure';
-import { alternateSides } from '../squat/alternateSides';
+import { alternateSides } from '../common/keyframes';
 import type { CatalogExercise } from '../types';
 import { PUSH_UP_BOTTOM, PUSH_UP_TOP } from './poses';
 
@@ -19,7 +19,8 @@ const archerPushUp: CatalogExercise = {
   posture: 'floor',
   tags: ['wristLoad'],
   animation: {
-    cameraYaw: 46,
+    cameraYaw: 50,
+    cameraPitch: 24,
     posterIndex: 3,
     keyframes: alternateSides([
       { pose: archerTop },
@@ -72,19 +73,21 @@ const spiderPushUp: CatalogExercise = {
   posture: 'floor',
   tags: ['wristLoad'],
   animation: {
-    cameraYaw: 14,
+    cameraYaw: -10,
+    cameraPitch: 38,
     posterIndex: 1,
     keyframes: alternateSides([
       {
         pose: extendPose(PUSH_UP_TOP, {
-          legs: plantFoot(-86, 8, { heel: 72, flare: 60, bend: 2 }),
+          legs: plantFoot(-86, 8, { heel: 72, flare: 78, bend: 2 }),
         }),
       },
       {
         pose: extendPose(PUSH_UP_BOTTOM, {
-          y: 30,
-          pitch: 88,
-          rightLeg: plantFoot(-16, 26, { heel: 100, turn: 30, height: 16, flare: 62 }),
+          y: 27,
+          pitch: 86,
+          sideBend: 10,
+          rightLeg: plantFoot(-26, 38, { heel: 90, turn: 60, height: 14, flare: 78 }),
         }),
         moveSeconds: 1.1,
       },

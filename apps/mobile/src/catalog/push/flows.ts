@@ -7,7 +7,8 @@ import {
   plantFoot,
   plantPalm,
 } from '@repless/figure';
-import { alternateSides } from '../squat/alternateSides';
+import { alternateSides } from '../common/keyframes';
+import { DOWNWARD_DOG } from '../common/poses';
 import type { CatalogExercise } from '../types';
 import { PUSH_UP_BOTTOM, PUSH_UP_TOP } from './poses';
 
@@ -46,14 +47,7 @@ const pikePushUp: CatalogExercise = {
   },
 };
 
-const downwardDog = extendPose(PUSH_UP_TOP, {
-  x: -36,
-  y: 78,
-  pitch: 134,
-  curl: -8,
-  headNod: 24,
-  legs: plantFoot(-86, 8, { heel: 22, bend: 2 }),
-});
+const downwardDog = extendPose(DOWNWARD_DOG, { y: 78, pitch: 134, arms: PUSH_UP_TOP.leftArm });
 
 const hinduPushUp: CatalogExercise = {
   id: 'hindu_push_up',

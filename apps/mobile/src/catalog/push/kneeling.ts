@@ -91,7 +91,7 @@ const childsPosePushUp: CatalogExercise = {
   tags: ['wristLoad', 'kneeLoad'],
   animation: {
     cameraYaw: 14,
-    posterIndex: 0,
+    posterIndex: 2,
     keyframes: [
       {
         pose: extendPose(glideForward.pose, { x: -33, y: 34, pitch: 101, curl: 10, headNod: -4 }),

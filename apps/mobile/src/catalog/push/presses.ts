@@ -3,13 +3,13 @@ import {
   PRONE,
   SEATED,
   SIDE_LYING,
-  SUPINE,
   aimLimb,
   extendPose,
   plantFoot,
   plantPalm,
   reachTo,
 } from '@repless/figure';
+import { SUPINE_FROM_PELVIS } from '../common/poses';
 import type { CatalogExercise } from '../types';
 
 const sphinxPushUp: CatalogExercise = {
@@ -28,7 +28,14 @@ const sphinxPushUp: CatalogExercise = {
         pose: extendPose(HIGH_PLANK, { x: 4, y: 27, pitch: 82, arms: plantPalm(72, 16) }),
         moveSeconds: 1.2,
       },
-      { pose: extendPose(HIGH_PLANK, { x: 2, y: 37, pitch: 76, arms: plantPalm(72, 16) }) },
+      {
+        pose: extendPose(HIGH_PLANK, {
+          x: 2,
+          y: 37,
+          pitch: 76,
+          arms: plantPalm(72, 16, { bend: 14 }),
+        }),
+      },
     ],
   },
 };
@@ -117,10 +124,7 @@ const sideLyingTricepsPress: CatalogExercise = {
   },
 };
 
-const elbowsDown = extendPose(SUPINE, {
-  origin: 'pelvis',
-  x: 0,
-  y: 11.5,
+const elbowsDown = extendPose(SUPINE_FROM_PELVIS, {
   grip: 1,
   arms: aimLimb(-7, { spread: 28, bend: 98 }),
 });

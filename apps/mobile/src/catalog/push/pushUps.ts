@@ -112,9 +112,12 @@ const scapularPushUp: CatalogExercise = {
     cameraYaw: 10,
     posterIndex: 1,
     keyframes: [
-      { pose: extendPose(HIGH_PLANK, { curl: -24, headNod: 4 }), moveSeconds: 0.8 },
       {
-        pose: extendPose(HIGH_PLANK, { y: 44, curl: 42, headNod: -16 }),
+        pose: extendPose(HIGH_PLANK, { y: 37, pitch: 75, curl: -12, protraction: -5, headNod: 0 }),
+        moveSeconds: 0.8,
+      },
+      {
+        pose: extendPose(HIGH_PLANK, { y: 46, pitch: 69, curl: 22, protraction: 6, headNod: -10 }),
         moveSeconds: 0.8,
         holdSeconds: 0.4,
       },

@@ -1,5 +1,6 @@
 import { STANDING, aimLimb, extendPose, plantFoot, reachTo } from '@repless/figure';
-import { alternateSides } from '../squat/alternateSides';
+import { alternateSides } from '../common/keyframes';
+import { FISTS_AT_CHIN } from '../common/poses';
 import type { CatalogExercise } from '../types';
 
 const standingPalmPress: CatalogExercise = {
@@ -56,14 +57,13 @@ const standingShoulderPress: CatalogExercise = {
   },
 };
 
-const guardArm = reachTo(21, 4, 11);
 const boxingStance = extendPose(STANDING, {
   y: 88,
   pitch: 6,
   turn: 20,
   headTurn: -20,
   grip: 1,
-  arms: guardArm,
+  arms: FISTS_AT_CHIN,
   leftLeg: plantFoot(34, 12),
   rightLeg: plantFoot(-18, 18, { turn: 30, heel: 15, flare: 10 }),
 });
@@ -76,7 +76,7 @@ const jabCross: CatalogExercise = {
   sided: true,
   minSec: 10,
   posture: 'standing',
-  tags: ['cardio', 'warmup'],
+  tags: ['cardio'],
   animation: {
     cameraYaw: 22,
     posterIndex: 3,
@@ -110,7 +110,7 @@ const squareGuard = extendPose(STANDING, {
   y: 88,
   pitch: 6,
   grip: 1,
-  arms: guardArm,
+  arms: FISTS_AT_CHIN,
   legs: plantFoot(10, 24, { turn: 12, flare: 10 }),
 });
 
@@ -164,25 +164,25 @@ const hooks: CatalogExercise = {
   posture: 'standing',
   tags: ['cardio'],
   animation: {
-    cameraYaw: 70,
-    posterIndex: 4,
+    cameraYaw: 82,
+    posterIndex: 1,
     keyframes: alternateSides([
       { pose: squareGuard, moveSeconds: 0.35, holdSeconds: 0.1 },
       {
         pose: extendPose(squareGuard, {
-          twist: 12,
-          headTurn: -12,
-          rightArm: reachTo(27, 8, 40, 60),
+          twist: 10,
+          headTurn: -10,
+          rightArm: aimLimb(92, { spread: 84, bend: 92, rotation: -62 }),
         }),
         moveSeconds: 0.28,
         holdSeconds: 0,
       },
       {
         pose: extendPose(squareGuard, {
-          turn: -14,
-          twist: -24,
-          headTurn: 32,
-          rightArm: reachTo(36, 10, 14, 75),
+          turn: -12,
+          twist: -14,
+          headTurn: 22,
+          rightArm: aimLimb(104, { spread: 58, bend: 100, rotation: -72 }),
           rightLeg: plantFoot(10, 24, { turn: -15, heel: 28 }),
         }),
         moveSeconds: 0.22,

@@ -1,6 +1,7 @@
-import { STANDING, aimLimb, extendPose, mirrorPose, plantFoot } from '@repless/figure';
+import { STANDING, aimLimb, extendPose, plantFoot } from '@repless/figure';
+import { createAlternatingKeyframes, createRoundTripKeyframes } from '../common/keyframes';
+import { FORWARD_FOLD } from '../common/poses';
 import type { CatalogExercise } from '../types';
-import { createKeyframes } from './poses';
 
 const scoopBack = extendPose(STANDING, {
   x: -19,
@@ -28,17 +29,10 @@ const hamstringScoop: CatalogExercise = {
   animation: {
     cameraYaw: 12,
     posterIndex: 1,
-    keyframes: createKeyframes(
-      [
-        scoopBack,
-        scoopForward,
-        scoopEnd,
-        mirrorPose(scoopBack),
-        mirrorPose(scoopForward),
-        scoopEnd,
-      ],
-      { moveSeconds: 0.9, holdSeconds: 0 },
-    ),
+    keyframes: createAlternatingKeyframes([scoopBack, scoopForward, scoopEnd], {
+      moveSeconds: 0.9,
+      holdSeconds: 0,
+    }),
   },
 };
 
@@ -63,7 +57,7 @@ const toySoldier: CatalogExercise = {
   animation: {
     cameraYaw: 18,
     posterIndex: 1,
-    keyframes: createKeyframes([STANDING, legKicked, STANDING, mirrorPose(legKicked)], {
+    keyframes: createAlternatingKeyframes([STANDING, legKicked], {
       moveSeconds: 0.6,
       holdSeconds: 0.05,
     }),
@@ -75,16 +69,7 @@ const upwardSalute = extendPose(STANDING, {
   headNod: -16,
   arms: aimLimb(168, { spread: 4, endAngle: 0 }),
 });
-const fullFold = extendPose(STANDING, {
-  x: -13,
-  y: 93,
-  pitch: 130,
-  curl: 46,
-  headNod: 10,
-  arms: aimLimb(120, { spread: 12, bend: 57, rotation: -18 }),
-  legs: plantFoot(10, 11, { turn: 8, bend: 14 }),
-});
-const halfLift = extendPose(fullFold, {
+const halfLift = extendPose(FORWARD_FOLD, {
   x: -17,
   pitch: 92,
   curl: -6,
@@ -105,10 +90,10 @@ const halfSunSalutation: CatalogExercise = {
   animation: {
     cameraYaw: 14,
     posterIndex: 3,
-    keyframes: createKeyframes(
-      [palmsTogether, upwardSalute, fullFold, halfLift, fullFold, upwardSalute],
-      { moveSeconds: 1.3, holdSeconds: 0.1 },
-    ),
+    keyframes: createRoundTripKeyframes([palmsTogether, upwardSalute, FORWARD_FOLD, halfLift], {
+      moveSeconds: 1.3,
+      holdSeconds: 0.1,
+    }),
   },
 };
 

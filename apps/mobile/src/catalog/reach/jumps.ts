@@ -1,6 +1,7 @@
-import { STANDING, aimLimb, extendPose, mirrorPose, plantFoot } from '@repless/figure';
+import { STANDING, aimLimb, extendPose, plantFoot } from '@repless/figure';
+import { createAlternatingKeyframes, createKeyframes } from '../common/keyframes';
 import type { CatalogExercise } from '../types';
-import { aimArmSideways, createKeyframes } from './poses';
+import { aimArmSideways } from './poses';
 
 const JACK_TIMING = { moveSeconds: 0.42, holdSeconds: 0.05, jumpHeight: 8 };
 const jackClosed = extendPose(STANDING, {
@@ -45,7 +46,7 @@ const stepJack: CatalogExercise = {
   animation: {
     cameraYaw: 90,
     posterIndex: 1,
-    keyframes: createKeyframes([jackClosed, footTappedOut, jackClosed, mirrorPose(footTappedOut)], {
+    keyframes: createAlternatingKeyframes([jackClosed, footTappedOut], {
       moveSeconds: 0.6,
       holdSeconds: 0.05,
     }),

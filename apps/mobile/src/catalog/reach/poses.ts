@@ -1,16 +1,4 @@
-import {
-  STANDING,
-  aimLimb,
-  extendPose,
-  mirrorPose,
-  plantFoot,
-  reachTo,
-  type Keyframe,
-  type Limb,
-  type Pose,
-} from '@repless/figure';
-
-export const HANDS_ON_HIPS = reachTo(2, -33, 18, 75);
+import { STANDING, aimLimb, extendPose, plantFoot, type Limb } from '@repless/figure';
 
 export const SHOULDER_WIDTH_STANCE = extendPose(STANDING, {
   y: 94,
@@ -31,13 +19,4 @@ export const HIP_HINGE = extendPose(STANDING, {
 /** Arm moved sideways in the plane of the trunk: `spread` 90 is level with the shoulder. */
 export function aimArmSideways(spread: number, bend = 5): Limb {
   return aimLimb(0, { spread, bend, rotation: 88, endAngle: 0 });
-}
-
-export function createKeyframes(poses: Pose[], timing: Omit<Keyframe, 'pose'>): Keyframe[] {
-  return poses.map(pose => ({ pose, ...timing }));
-}
-
-/** Alternates between `pose` and its mirror image. */
-export function createAlternatingKeyframes(pose: Pose, timing: Omit<Keyframe, 'pose'>): Keyframe[] {
-  return createKeyframes([pose, mirrorPose(pose)], timing);
 }

@@ -1,6 +1,7 @@
 import { PRONE, aimLimb, extendPose, plantKnee } from '@repless/figure';
+import { createAlternatingKeyframes, createKeyframes } from '../common/keyframes';
 import type { CatalogExercise } from '../types';
-import { aimArmSideways, createAlternatingKeyframes, createKeyframes } from './poses';
+import { aimArmSideways } from './poses';
 
 const faceDown = extendPose(PRONE, { y: 10, pitch: 85, headNod: -10, legs: plantKnee(-43.7, 9) });
 const chestLifted = extendPose(faceDown, { y: 10.5, pitch: 76, curl: -22, headNod: 4 });
@@ -14,7 +15,8 @@ const proneYRaise: CatalogExercise = {
   posture: 'floor',
   tags: ['upperBack'],
   animation: {
-    cameraYaw: 8,
+    cameraYaw: -6,
+    cameraPitch: 46,
     posterIndex: 1,
     keyframes: [
       { pose: extendPose(faceDown, { arms: aimLimb(163, { spread: 34, endAngle: 0 }) }) },
@@ -35,12 +37,13 @@ const proneTRaise: CatalogExercise = {
   posture: 'floor',
   tags: ['upperBack'],
   animation: {
-    cameraYaw: 50,
+    cameraYaw: -50,
+    cameraPitch: 36,
     posterIndex: 1,
     keyframes: [
       { pose: extendPose(faceDown, { arms: aimLimb(90, { spread: 80, endAngle: 0 }) }) },
       {
-        pose: extendPose(chestLifted, { arms: aimLimb(90, { spread: 114, endAngle: 0 }) }),
+        pose: extendPose(chestLifted, { arms: aimLimb(90, { spread: 106, endAngle: 0 }) }),
         holdSeconds: 0.8,
       },
     ],
@@ -56,12 +59,13 @@ const reverseSnowAngel: CatalogExercise = {
   posture: 'floor',
   tags: ['upperBack'],
   animation: {
-    cameraYaw: 22,
+    cameraYaw: 14,
+    cameraPitch: 50,
     posterIndex: 0,
     keyframes: createKeyframes(
       [
-        extendPose(chestLifted, { arms: aimLimb(-34, { spread: 20, rotation: 88, endAngle: 0 }) }),
-        extendPose(chestLifted, { arms: aimArmSideways(166) }),
+        extendPose(chestLifted, { arms: aimLimb(-24, { spread: 24, rotation: 88, endAngle: 0 }) }),
+        extendPose(chestLifted, { arms: aimLimb(-12, { spread: 160, rotation: 88, endAngle: 0 }) }),
       ],
       { moveSeconds: 1.9 },
     ),
@@ -77,7 +81,8 @@ const pronePulldown: CatalogExercise = {
   posture: 'floor',
   tags: ['upperBack'],
   animation: {
-    cameraYaw: 12,
+    cameraYaw: 4,
+    cameraPitch: 45,
     posterIndex: 1,
     keyframes: [
       { pose: extendPose(chestLifted, { arms: aimArmSideways(165, 8) }), moveSeconds: 1.3 },
@@ -112,7 +117,7 @@ const swimmer: CatalogExercise = {
   animation: {
     cameraYaw: 14,
     posterIndex: 0,
-    keyframes: createAlternatingKeyframes(swimStroke, { moveSeconds: 0.6, holdSeconds: 0.05 }),
+    keyframes: createAlternatingKeyframes([swimStroke], { moveSeconds: 0.6, holdSeconds: 0.05 }),
   },
 };
 

@@ -1,6 +1,6 @@
 import { QUADRUPED, SIDE_LYING, aimLimb, extendPose, plantPalm } from '@repless/figure';
+import { createKeyframes } from '../common/keyframes';
 import type { CatalogExercise } from '../types';
-import { createKeyframes } from './poses';
 
 const armRaised = extendPose(QUADRUPED, {
   pitch: 72,
@@ -49,17 +49,21 @@ const bookClosed = extendPose(SIDE_LYING, {
   pitch: 88,
   turn: 90,
   sideBend: 0,
-  leftArm: plantPalm(44, -51, { turn: -90 }),
+  leftArm: plantPalm(44, -53, { turn: -90 }),
   rightArm: aimLimb(89, { spread: -21 }),
   leftLeg: aimLimb(84, { spread: 1, bend: 109, rotation: 2 }),
   rightLeg: aimLimb(84, { spread: -4, bend: 108, rotation: 2 }),
 });
 const bookHalfOpen = extendPose(bookClosed, {
+  z: -2,
+  lean: -3,
   twist: 25,
   headTurn: 25,
   rightArm: aimLimb(95, { spread: 65 }),
 });
 const bookOpen = extendPose(bookClosed, {
+  z: -5,
+  lean: -8,
   twist: 66,
   headNod: 22,
   headTurn: 30,
@@ -74,7 +78,8 @@ const openBook: CatalogExercise = {
   posture: 'floor',
   tags: ['upperBack', 'cooldown'],
   animation: {
-    cameraYaw: -32,
+    cameraYaw: 44,
+    cameraPitch: 30,
     posterIndex: 1,
     keyframes: [
       { pose: bookClosed, moveSeconds: 1.2, holdSeconds: 0.4 },

@@ -7,8 +7,8 @@ import {
   type Keyframe,
   type Pose,
 } from '@repless/figure';
+import { createAlternatingKeyframes, createKeyframes } from '../common/keyframes';
 import type { CatalogExercise } from '../types';
-import { createAlternatingKeyframes, createKeyframes } from './poses';
 
 const betweenStrides = extendPose(STANDING, {
   y: 101,
@@ -42,7 +42,7 @@ const jogInPlace: CatalogExercise = {
   sided: false,
   minSec: 10,
   posture: 'standing',
-  tags: ['jumping', 'cardio'],
+  tags: ['jumping', 'cardio', 'kneeLoad'],
   animation: {
     cameraYaw: 16,
     posterIndex: 0,
@@ -112,7 +112,7 @@ const fastFeet: CatalogExercise = {
   animation: {
     cameraYaw: 52,
     posterIndex: 0,
-    keyframes: createAlternatingKeyframes(quickStep, { moveSeconds: 0.17, holdSeconds: 0.01 }),
+    keyframes: createAlternatingKeyframes([quickStep], { moveSeconds: 0.17, holdSeconds: 0.01 }),
   },
 };
 

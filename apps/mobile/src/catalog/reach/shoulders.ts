@@ -1,17 +1,18 @@
 import { STANDING, aimLimb, extendPose, plantFoot, reachTo } from '@repless/figure';
+import {
+  createAlternatingKeyframes,
+  createCircleKeyframes,
+  createKeyframes,
+} from '../common/keyframes';
 import type { CatalogExercise } from '../types';
-import { HIP_HINGE, SHOULDER_WIDTH_STANCE, aimArmSideways, createKeyframes } from './poses';
+import { HIP_HINGE, SHOULDER_WIDTH_STANCE, aimArmSideways } from './poses';
 
 /** Wrist offsets (forward, up) around a circle at the side of each shoulder. */
 const CIRCLE_OFFSETS = [
   [0, 22],
-  [17, 15],
   [24, -2],
-  [17, -19],
   [0, -26],
-  [-17, -19],
   [-24, -2],
-  [-17, 15],
 ] as const;
 const circlePoses = CIRCLE_OFFSETS.map(([forward, up]) =>
   extendPose(SHOULDER_WIDTH_STANCE, { arms: reachTo(forward - 1, up, 63.1) }),
@@ -25,9 +26,9 @@ const armCircles: CatalogExercise = {
   posture: 'standing',
   tags: ['warmup'],
   animation: {
-    cameraYaw: 58,
+    cameraYaw: 50,
     posterIndex: 0,
-    keyframes: createKeyframes(circlePoses, { moveSeconds: 0.18, holdSeconds: 0 }),
+    keyframes: createCircleKeyframes(circlePoses, 1.4),
   },
 };
 
@@ -51,7 +52,10 @@ const armSwings: CatalogExercise = {
   animation: {
     cameraYaw: 78,
     posterIndex: 1,
-    keyframes: createKeyframes([armsOpen, armsCrossed], { moveSeconds: 0.75, holdSeconds: 0.05 }),
+    keyframes: createAlternatingKeyframes([armsOpen, armsCrossed], {
+      moveSeconds: 0.75,
+      holdSeconds: 0.05,
+    }),
   },
 };
 

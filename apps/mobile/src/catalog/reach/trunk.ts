@@ -1,12 +1,12 @@
 import { STANDING, aimLimb, extendPose, mirrorPose, plantFoot } from '@repless/figure';
-import type { CatalogExercise } from '../types';
 import {
-  HANDS_ON_HIPS,
-  SHOULDER_WIDTH_STANCE,
-  aimArmSideways,
   createAlternatingKeyframes,
+  createCircleKeyframes,
   createKeyframes,
-} from './poses';
+} from '../common/keyframes';
+import { HANDS_BEHIND_HEAD, HANDS_ON_HIPS } from '../common/poses';
+import type { CatalogExercise } from '../types';
+import { SHOULDER_WIDTH_STANCE, aimArmSideways } from './poses';
 
 const sideBendStart = extendPose(SHOULDER_WIDTH_STANCE, { arms: aimArmSideways(14) });
 const bentToRight = extendPose(SHOULDER_WIDTH_STANCE, {
@@ -28,10 +28,10 @@ const standingSideBend: CatalogExercise = {
   animation: {
     cameraYaw: 90,
     posterIndex: 1,
-    keyframes: createKeyframes(
-      [sideBendStart, bentToRight, sideBendStart, mirrorPose(bentToRight)],
-      { moveSeconds: 1.4, holdSeconds: 0.4 },
-    ),
+    keyframes: createAlternatingKeyframes([sideBendStart, bentToRight], {
+      moveSeconds: 1.4,
+      holdSeconds: 0.4,
+    }),
   },
 };
 
@@ -54,7 +54,7 @@ const torsoTwist: CatalogExercise = {
   animation: {
     cameraYaw: 80,
     posterIndex: 0,
-    keyframes: createAlternatingKeyframes(twisted, { moveSeconds: 1, holdSeconds: 0.1 }),
+    keyframes: createAlternatingKeyframes([twisted], { moveSeconds: 1, holdSeconds: 0.1 }),
   },
 };
 
@@ -64,6 +64,9 @@ const hipsCentred = extendPose(STANDING, {
   legs: plantFoot(10, 22, { turn: 10 }),
 });
 const hipsRight = extendPose(hipsCentred, { z: 13, lean: -16, sideBend: 8 });
+const hipsForward = extendPose(hipsCentred, { x: 10, y: 92, pitch: -11, headNod: 8 });
+const hipsBack = extendPose(hipsCentred, { x: -18, y: 92, pitch: 20, headNod: -14 });
+
 const hipCircles: CatalogExercise = {
   id: 'hip_circles',
   pattern: 'reach',
@@ -75,14 +78,9 @@ const hipCircles: CatalogExercise = {
   animation: {
     cameraYaw: 68,
     posterIndex: 0,
-    keyframes: createKeyframes(
-      [
-        hipsRight,
-        extendPose(hipsCentred, { x: 10, y: 92, pitch: -11, headNod: 8 }),
-        mirrorPose(hipsRight),
-        extendPose(hipsCentred, { x: -18, y: 92, pitch: 20, headNod: -14 }),
-      ],
-      { moveSeconds: 0.65, holdSeconds: 0 },
+    keyframes: createCircleKeyframes(
+      [hipsRight, hipsForward, mirrorPose(hipsRight), hipsBack],
+      2.4,
     ),
   },
 };
@@ -114,15 +112,15 @@ const windmillToeTouch: CatalogExercise = {
   animation: {
     cameraYaw: 36,
     posterIndex: 1,
-    keyframes: createKeyframes(
-      [windmillStart, windmillReach, windmillStart, mirrorPose(windmillReach)],
-      { moveSeconds: 1.1, holdSeconds: 0.1 },
-    ),
+    keyframes: createAlternatingKeyframes([windmillStart, windmillReach], {
+      moveSeconds: 1.1,
+      holdSeconds: 0.1,
+    }),
   },
 };
 
 const handsBehindHead = extendPose(STANDING, {
-  arms: aimLimb(188, { spread: 37, bend: 130, rotation: -73 }),
+  arms: HANDS_BEHIND_HEAD,
   legs: plantFoot(10, 14, { turn: 8, bend: 6 }),
 });
 const goodMorning: CatalogExercise = {
@@ -134,7 +132,7 @@ const goodMorning: CatalogExercise = {
   posture: 'standing',
   tags: ['warmup', 'hinge'],
   animation: {
-    cameraYaw: 38,
+    cameraYaw: 24,
     posterIndex: 1,
     keyframes: createKeyframes(
       [

@@ -1,7 +1,8 @@
-import { STANDING, aimLimb, extendPose, plantFoot, reachTo } from '@repless/figure';
-import { alternateSides } from './alternateSides';
+import { STANDING, aimLimb, extendPose, plantFoot } from '@repless/figure';
+import { alternateSides } from '../common/keyframes';
+import { CLASPED_HANDS, FISTS_AT_CHIN, SQUAT_BOTTOM, SQUAT_TOP } from '../common/poses';
 import type { CatalogExercise } from '../types';
-import { CLASPED_HANDS, CLASPED_SQUAT, SQUAT_BOTTOM, SQUAT_TOP } from './poses';
+import { CLASPED_SQUAT } from './poses';
 
 const squatToCalfRaise: CatalogExercise = {
   id: 'squat_to_calf_raise',
@@ -111,8 +112,10 @@ const squatToKneeDrive: CatalogExercise = {
   },
 };
 
-const guard = reachTo(21, 5, 11);
-const kickChamber = extendPose(kneeRaised, { arms: guard, rightLeg: aimLimb(75, { bend: 100 }) });
+const kickChamber = extendPose(kneeRaised, {
+  arms: FISTS_AT_CHIN,
+  rightLeg: aimLimb(75, { bend: 100 }),
+});
 
 const squatToFrontKick: CatalogExercise = {
   id: 'squat_to_front_kick',
@@ -126,8 +129,8 @@ const squatToFrontKick: CatalogExercise = {
     cameraYaw: 24,
     posterIndex: 3,
     keyframes: alternateSides([
-      { pose: extendPose(CLASPED_SQUAT, { arms: guard }), moveSeconds: 0.6 },
-      { pose: extendPose(upright, { arms: guard }), moveSeconds: 0.6, holdSeconds: 0 },
+      { pose: extendPose(CLASPED_SQUAT, { arms: FISTS_AT_CHIN }), moveSeconds: 0.6 },
+      { pose: extendPose(upright, { arms: FISTS_AT_CHIN }), moveSeconds: 0.6, holdSeconds: 0 },
       { pose: kickChamber, moveSeconds: 0.3, holdSeconds: 0 },
       {
         pose: extendPose(kickChamber, {
@@ -138,7 +141,7 @@ const squatToFrontKick: CatalogExercise = {
         moveSeconds: 0.3,
         holdSeconds: 0.1,
       },
-      { pose: extendPose(upright, { arms: guard }), moveSeconds: 0.55, holdSeconds: 0 },
+      { pose: extendPose(upright, { arms: FISTS_AT_CHIN }), moveSeconds: 0.55, holdSeconds: 0 },
     ]),
   },
 };

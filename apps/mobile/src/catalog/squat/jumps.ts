@@ -1,7 +1,7 @@
 import { STANDING, aimLimb, extendPose, plantFoot } from '@repless/figure';
-import { alternateSides } from './alternateSides';
+import { alternateSides } from '../common/keyframes';
+import { SQUAT_BOTTOM } from '../common/poses';
 import type { CatalogExercise } from '../types';
-import { SQUAT_BOTTOM } from './poses';
 
 const armsBack = aimLimb(-35, { spread: 12, bend: 15 });
 const jumpLanding = extendPose(SQUAT_BOTTOM, {
@@ -91,7 +91,7 @@ const tuckJump: CatalogExercise = {
   tags: ['jumping', 'kneeLoad', 'cardio'],
   animation: {
     cameraYaw: 20,
-    posterIndex: 0,
+    posterIndex: 2,
     keyframes: [
       {
         pose: extendPose(tuckLanding, { x: -19, y: 68, pitch: 34, headNod: -20, arms: armsBack }),

@@ -1,9 +1,8 @@
 import { STANDING, aimLimb, extendPose, plantFoot, plantKnee } from '@repless/figure';
+import { CLASPED_HANDS, HANDS_ON_HIPS, TALL_KNEELING } from '../common/poses';
 import type { CatalogExercise } from '../types';
-import { CLASPED_HANDS, HANDS_ON_HIPS } from './poses';
 
-const tallKneeling = extendPose(STANDING, { y: 49, legs: plantKnee(0, 10) });
-const bothKneesDown = extendPose(tallKneeling, {
+const bothKneesDown = extendPose(TALL_KNEELING, {
   ...CLASPED_HANDS,
   legs: plantKnee(0, 10, { heel: 85 }),
 });
@@ -72,9 +71,9 @@ const kneelingSquat: CatalogExercise = {
     cameraYaw: 18,
     posterIndex: 1,
     keyframes: [
-      { pose: extendPose(tallKneeling, { arms: HANDS_ON_HIPS }), holdSeconds: 0.5 },
+      { pose: extendPose(TALL_KNEELING, { arms: HANDS_ON_HIPS }), holdSeconds: 0.5 },
       {
-        pose: extendPose(tallKneeling, {
+        pose: extendPose(TALL_KNEELING, {
           x: -33,
           y: 34,
           pitch: 28,
@@ -100,9 +99,12 @@ const reverseNordic: CatalogExercise = {
     cameraYaw: 12,
     posterIndex: 1,
     keyframes: [
-      { pose: extendPose(tallKneeling, { arms: aimLimb(88, { endAngle: 75 }) }), moveSeconds: 1.4 },
       {
-        pose: extendPose(tallKneeling, {
+        pose: extendPose(TALL_KNEELING, { arms: aimLimb(88, { endAngle: 75 }) }),
+        moveSeconds: 1.4,
+      },
+      {
+        pose: extendPose(TALL_KNEELING, {
           x: -27,
           y: 40,
           pitch: -37,

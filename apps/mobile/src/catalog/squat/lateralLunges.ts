@@ -1,7 +1,7 @@
 import { STANDING, extendPose, plantFoot } from '@repless/figure';
-import { alternateSides } from './alternateSides';
+import { alternateSides } from '../common/keyframes';
+import { CLASPED_HANDS } from '../common/poses';
 import type { CatalogExercise } from '../types';
-import { CLASPED_HANDS } from './poses';
 
 const wideStance = extendPose(STANDING, {
   y: 85,

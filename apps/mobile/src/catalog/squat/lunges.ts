@@ -1,16 +1,12 @@
 import { STANDING, aimLimb, extendPose, plantFoot, reachTo } from '@repless/figure';
-import { alternateSides } from './alternateSides';
+import { alternateSides, createKeyframes } from '../common/keyframes';
+import {
+  CLASPED_HANDS,
+  SPLIT_SQUAT_BOTTOM,
+  SPLIT_SQUAT_TOP,
+  STANDING_HANDS_ON_HIPS,
+} from '../common/poses';
 import type { CatalogExercise } from '../types';
-import { CLASPED_HANDS, HANDS_ON_HIPS } from './poses';
-
-const splitStance = extendPose(STANDING, {
-  x: -34,
-  y: 83,
-  pitch: 4,
-  arms: HANDS_ON_HIPS,
-  rightLeg: plantFoot(10, 11, { turn: 8 }),
-  leftLeg: plantFoot(-88, 11, { heel: 52 }),
-});
 
 const splitSquat: CatalogExercise = {
   id: 'split_squat',
@@ -23,12 +19,7 @@ const splitSquat: CatalogExercise = {
   animation: {
     cameraYaw: 14,
     posterIndex: 1,
-    keyframes: [
-      { pose: splitStance },
-      {
-        pose: extendPose(splitStance, { x: -39, y: 54, leftLeg: plantFoot(-88, 11, { heel: 74 }) }),
-      },
-    ],
+    keyframes: createKeyframes([SPLIT_SQUAT_TOP, SPLIT_SQUAT_BOTTOM]),
   },
 };
 
@@ -72,8 +63,7 @@ const reverseLunge: CatalogExercise = {
   },
 };
 
-const handsOnHipsStance = extendPose(STANDING, { arms: HANDS_ON_HIPS });
-const frontStep = extendPose(handsOnHipsStance, {
+const frontStep = extendPose(STANDING_HANDS_ON_HIPS, {
   x: 52,
   y: 82,
   pitch: 3,
@@ -96,10 +86,10 @@ const forwardLunge: CatalogExercise = {
   posture: 'standing',
   tags: ['kneeLoad'],
   animation: {
-    cameraYaw: 18,
-    posterIndex: 1,
+    cameraYaw: 32,
+    posterIndex: 2,
     keyframes: alternateSides([
-      { pose: handsOnHipsStance, moveSeconds: 0.7 },
+      { pose: STANDING_HANDS_ON_HIPS, moveSeconds: 0.7 },
       frontStepKeyframe,
       { pose: frontLunge, moveSeconds: 0.6 },
       frontStepKeyframe,
@@ -107,7 +97,7 @@ const forwardLunge: CatalogExercise = {
   },
 };
 
-const curtsyStep = extendPose(handsOnHipsStance, {
+const curtsyStep = extendPose(STANDING_HANDS_ON_HIPS, {
   x: -14,
   y: 86,
   z: -8,
@@ -129,7 +119,7 @@ const curtsyLunge: CatalogExercise = {
     cameraYaw: 90,
     posterIndex: 2,
     keyframes: alternateSides([
-      { pose: handsOnHipsStance, moveSeconds: 0.5 },
+      { pose: STANDING_HANDS_ON_HIPS, moveSeconds: 0.5 },
       curtsyStepKeyframe,
       {
         pose: extendPose(curtsyStep, {

@@ -22,13 +22,13 @@ const skaterSquat: CatalogExercise = {
       { pose: skaterTop, moveSeconds: 1.2 },
       {
         pose: extendPose(skaterTop, {
-          x: -22,
-          y: 58,
-          pitch: 46,
+          x: -24,
+          y: 53,
+          pitch: 48,
           headNod: -26,
           arms: aimLimb(128, { endAngle: 75 }),
           rightLeg: plantFoot(10, 11, { turn: 8 }),
-          leftLeg: aimLimb(34, { bend: 108, endAngle: 40 }),
+          leftLeg: aimLimb(38, { bend: 104, endAngle: 40 }),
         }),
         moveSeconds: 1.5,
       },

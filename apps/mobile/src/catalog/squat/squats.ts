@@ -1,6 +1,7 @@
 import { STANDING, aimLimb, extendPose, plantFoot, reachTo } from '@repless/figure';
+import { CLASPED_HANDS, HANDS_ON_HIPS, SQUAT_BOTTOM, SQUAT_TOP } from '../common/poses';
 import type { CatalogExercise } from '../types';
-import { CLASPED_HANDS, CLASPED_SQUAT, HANDS_ON_HIPS, SQUAT_BOTTOM, SQUAT_TOP } from './poses';
+import { CLASPED_SQUAT } from './poses';
 
 const squat: CatalogExercise = {
   id: 'squat',
@@ -217,7 +218,7 @@ const squatToStand: CatalogExercise = {
   sided: false,
   minSec: 10,
   posture: 'standing',
-  tags: ['warmup', 'cooldown', 'kneeLoad', 'hinge'],
+  tags: ['kneeLoad', 'hinge'],
   animation: {
     cameraYaw: 24,
     posterIndex: 2,

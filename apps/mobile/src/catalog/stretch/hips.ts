@@ -9,8 +9,9 @@ import {
   plantKnee,
   plantPalm,
 } from '@repless/figure';
+import { createHoldKeyframes, createKeyframes } from '../common/keyframes';
+import { HANDS_ON_HIPS } from '../common/poses';
 import type { CatalogExercise } from '../types';
-import { HANDS_ON_HIPS, createStretchKeyframes } from './poses';
 
 const halfKneeling = extendPose(HALF_KNEELING, {
   leftArm: HANDS_ON_HIPS,
@@ -27,7 +28,7 @@ const kneelingHipFlexorStretch: CatalogExercise = {
   animation: {
     cameraYaw: 15,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(
+    keyframes: createHoldKeyframes(
       halfKneeling,
       extendPose(halfKneeling, {
         x: 16,
@@ -65,7 +66,7 @@ const halfSplit: CatalogExercise = {
   animation: {
     cameraYaw: 10,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(legExtended, halfSplitFold),
+    keyframes: createHoldKeyframes(legExtended, halfSplitFold),
   },
 };
 
@@ -86,9 +87,10 @@ const lizardPose: CatalogExercise = {
   posture: 'floor',
   tags: ['cooldown', 'kneeLoad', 'wristLoad'],
   animation: {
-    cameraYaw: 8,
+    cameraYaw: 30,
+    cameraPitch: 16,
     posterIndex: 0,
-    keyframes: createStretchKeyframes(
+    keyframes: createHoldKeyframes(
       lowLunge,
       extendPose(lowLunge, {
         x: 2,
@@ -107,9 +109,9 @@ const pigeonUpright = extendPose(QUADRUPED, {
   pitch: 30,
   curl: -42,
   headNod: -4,
-  arms: aimLimb(-7, { spread: 25, bend: 56, rotation: 7 }),
+  arms: aimLimb(-12, { spread: 30, bend: 36, rotation: 7 }),
   leftLeg: plantKnee(-41, 8),
-  rightLeg: plantKnee(38, 23, { turn: 50 }),
+  rightLeg: plantKnee(38, 23, { turn: 62 }),
 });
 const pigeonFolded = extendPose(pigeonUpright, {
   pitch: 72,
@@ -126,9 +128,10 @@ const pigeonPose: CatalogExercise = {
   posture: 'floor',
   tags: ['cooldown', 'kneeLoad'],
   animation: {
-    cameraYaw: 16,
+    cameraYaw: 38,
+    cameraPitch: 26,
     posterIndex: 0,
-    keyframes: createStretchKeyframes(pigeonUpright, pigeonFolded),
+    keyframes: createHoldKeyframes(pigeonUpright, pigeonFolded),
   },
 };
 
@@ -163,11 +166,7 @@ const worldsGreatestStretch: CatalogExercise = {
   animation: {
     cameraYaw: 14,
     posterIndex: 1,
-    keyframes: [elbowToInstep, armToCeiling].map(pose => ({
-      pose,
-      moveSeconds: 1.7,
-      holdSeconds: 1,
-    })),
+    keyframes: createKeyframes([elbowToInstep, armToCeiling], { moveSeconds: 1.7, holdSeconds: 1 }),
   },
 };
 

@@ -1,6 +1,9 @@
 import { SEATED, aimLimb, extendPose, mirrorPose, plantFoot, plantPalm } from '@repless/figure';
+import { createHoldKeyframes } from '../common/keyframes';
 import type { CatalogExercise } from '../types';
-import { EXTENDED_SEATED_LEG, createStretchKeyframes } from './poses';
+
+/** Seated with the heels on the floor and the knees straight. */
+const EXTENDED_SEATED_LEG = plantFoot(98, 9, { heel: -72 });
 
 const solesTogether = extendPose(SEATED, {
   pitch: 10,
@@ -22,11 +25,12 @@ const butterflyStretch: CatalogExercise = {
   sided: false,
   minSec: 10,
   posture: 'floor',
-  tags: ['cooldown'],
+  tags: ['cooldown', 'kneeLoad'],
   animation: {
-    cameraYaw: 76,
+    cameraYaw: 80,
+    cameraPitch: 20,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(solesTogether, butterflyLean),
+    keyframes: createHoldKeyframes(solesTogether, butterflyLean),
   },
 };
 
@@ -46,7 +50,7 @@ const seatedForwardFold: CatalogExercise = {
   animation: {
     cameraYaw: 10,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(
+    keyframes: createHoldKeyframes(
       longSitting,
       extendPose(longSitting, {
         pitch: 44,
@@ -72,9 +76,10 @@ const seatedStraddleStretch: CatalogExercise = {
   posture: 'floor',
   tags: ['cooldown', 'hinge'],
   animation: {
-    cameraYaw: 82,
+    cameraYaw: 80,
+    cameraPitch: 12,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(
+    keyframes: createHoldKeyframes(
       straddle,
       extendPose(straddle, {
         pitch: 36,
@@ -111,7 +116,7 @@ const seatedSpinalTwist: CatalogExercise = {
   animation: {
     cameraYaw: 20,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(kneeUp, seatedTwist),
+    keyframes: createHoldKeyframes(kneeUp, seatedTwist),
   },
 };
 
@@ -133,9 +138,10 @@ const ninetyNinetyHipSwitch: CatalogExercise = {
   sided: false,
   minSec: 15,
   posture: 'floor',
-  tags: ['warmup', 'kneeLoad'],
+  tags: ['warmup', 'kneeLoad', 'wristLoad'],
   animation: {
-    cameraYaw: 85,
+    cameraYaw: 76,
+    cameraPitch: 32,
     posterIndex: 0,
     keyframes: [kneesDropped, mirrorPose(kneesDropped)].flatMap(pose => [
       { pose, moveSeconds: 1.2, holdSeconds: 0.8 },

@@ -1,14 +1,7 @@
-import {
-  HIGH_PLANK,
-  PRONE,
-  QUADRUPED,
-  extendPose,
-  plantFoot,
-  plantKnee,
-  plantPalm,
-} from '@repless/figure';
+import { HIGH_PLANK, PRONE, QUADRUPED, extendPose, plantKnee, plantPalm } from '@repless/figure';
+import { createHoldKeyframes, createKeyframes } from '../common/keyframes';
+import { DOWNWARD_DOG } from '../common/poses';
 import type { CatalogExercise } from '../types';
-import { createStretchKeyframes } from './poses';
 
 const handsForward = extendPose(QUADRUPED, { arms: plantPalm(58, 17), legs: plantKnee(0, 13) });
 const childsPose: CatalogExercise = {
@@ -22,7 +15,7 @@ const childsPose: CatalogExercise = {
   animation: {
     cameraYaw: 10,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(
+    keyframes: createHoldKeyframes(
       handsForward,
       extendPose(handsForward, {
         x: -36,
@@ -54,7 +47,7 @@ const puppyPose: CatalogExercise = {
   animation: {
     cameraYaw: 10,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(QUADRUPED, chestLowered),
+    keyframes: createHoldKeyframes(QUADRUPED, chestLowered),
   },
 };
 
@@ -69,10 +62,13 @@ const catCow: CatalogExercise = {
   animation: {
     cameraYaw: 8,
     posterIndex: 1,
-    keyframes: [
-      extendPose(QUADRUPED, { curl: -62, headNod: -26 }),
-      extendPose(QUADRUPED, { curl: 76, headNod: 14 }),
-    ].map(pose => ({ pose, moveSeconds: 1.8, holdSeconds: 0.5 })),
+    keyframes: createKeyframes(
+      [
+        extendPose(QUADRUPED, { curl: -62, headNod: -26 }),
+        extendPose(QUADRUPED, { curl: 76, headNod: 14 }),
+      ],
+      { moveSeconds: 1.8, holdSeconds: 0.5 },
+    ),
   },
 };
 
@@ -93,21 +89,13 @@ const cobraStretch: CatalogExercise = {
   animation: {
     cameraYaw: 10,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(
+    keyframes: createHoldKeyframes(
       handsUnderShoulders,
       extendPose(handsUnderShoulders, { y: 11.5, pitch: 48, curl: -56, headNod: -8 }),
     ),
   },
 };
 
-const hipsLifted = extendPose(HIGH_PLANK, {
-  x: -36,
-  y: 80,
-  pitch: 136,
-  curl: -8,
-  headNod: 14,
-  legs: plantFoot(-86, 8, { heel: 22, bend: 2 }),
-});
 const downwardDog: CatalogExercise = {
   id: 'downward_dog',
   pattern: 'stretch',
@@ -115,11 +103,11 @@ const downwardDog: CatalogExercise = {
   sided: false,
   minSec: 10,
   posture: 'floor',
-  tags: ['cooldown', 'wristLoad'],
+  tags: ['wristLoad'],
   animation: {
     cameraYaw: 6,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(HIGH_PLANK, hipsLifted),
+    keyframes: createHoldKeyframes(HIGH_PLANK, DOWNWARD_DOG),
   },
 };
 

@@ -1,15 +1,10 @@
 import { STANDING, aimLimb, extendPose, plantFoot } from '@repless/figure';
+import { createHoldKeyframes } from '../common/keyframes';
+import { FORWARD_FOLD, HANDS_ON_HIPS } from '../common/poses';
 import type { CatalogExercise } from '../types';
-import { HANDS_ON_HIPS, createStretchKeyframes } from './poses';
 
-const forwardFold = extendPose(STANDING, {
-  x: -13,
-  y: 93,
-  pitch: 132,
-  curl: 48,
-  headNod: 10,
+const handsAtAnkles = extendPose(FORWARD_FOLD, {
   arms: aimLimb(165, { spread: 10, bend: 60, rotation: -160 }),
-  legs: plantFoot(10, 11, { turn: 8, bend: 14 }),
 });
 const standingForwardFold: CatalogExercise = {
   id: 'standing_forward_fold',
@@ -22,7 +17,7 @@ const standingForwardFold: CatalogExercise = {
   animation: {
     cameraYaw: 10,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(STANDING, forwardFold),
+    keyframes: createHoldKeyframes(STANDING, handsAtAnkles),
   },
 };
 
@@ -49,7 +44,7 @@ const wideLegForwardFold: CatalogExercise = {
   animation: {
     cameraYaw: 45,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(wideStance, wideFold),
+    keyframes: createHoldKeyframes(wideStance, wideFold),
   },
 };
 
@@ -75,7 +70,7 @@ const standingQuadStretch: CatalogExercise = {
   animation: {
     cameraYaw: 8,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(heelRaised, heelHeld),
+    keyframes: createHoldKeyframes(heelRaised, heelHeld),
   },
 };
 
@@ -107,7 +102,7 @@ const standingHamstringStretch: CatalogExercise = {
   animation: {
     cameraYaw: 8,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(heelForward, hamstringHinge),
+    keyframes: createHoldKeyframes(heelForward, hamstringHinge),
   },
 };
 
@@ -131,7 +126,7 @@ const standingCalfStretch: CatalogExercise = {
   animation: {
     cameraYaw: 8,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(splitStance, calfLean),
+    keyframes: createHoldKeyframes(splitStance, calfLean),
   },
 };
 

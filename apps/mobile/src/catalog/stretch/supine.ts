@@ -1,6 +1,6 @@
 import { SUPINE, aimLimb, extendPose } from '@repless/figure';
+import { createHoldKeyframes } from '../common/keyframes';
 import type { CatalogExercise } from '../types';
-import { createStretchKeyframes } from './poses';
 
 const kneeRaised = extendPose(SUPINE, {
   arms: aimLimb(0, { spread: 88, rotation: 90 }),
@@ -25,9 +25,10 @@ const lyingSpinalTwist: CatalogExercise = {
   posture: 'floor',
   tags: ['cooldown'],
   animation: {
-    cameraYaw: 46,
+    cameraYaw: 20,
+    cameraPitch: 42,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(kneeRaised, kneeAcross),
+    keyframes: createHoldKeyframes(kneeRaised, kneeAcross),
   },
 };
 
@@ -51,7 +52,7 @@ const lyingFigureFour: CatalogExercise = {
   animation: {
     cameraYaw: 38,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(ankleCrossed, thighHeld),
+    keyframes: createHoldKeyframes(ankleCrossed, thighHeld),
   },
 };
 
@@ -74,7 +75,7 @@ const kneesToChest: CatalogExercise = {
   animation: {
     cameraYaw: 12,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(SUPINE, kneesHugged),
+    keyframes: createHoldKeyframes(SUPINE, kneesHugged),
   },
 };
 
@@ -100,7 +101,7 @@ const happyBaby: CatalogExercise = {
   animation: {
     cameraYaw: 30,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(feetLifted, feetHeld),
+    keyframes: createHoldKeyframes(feetLifted, feetHeld),
   },
 };
 
@@ -120,7 +121,7 @@ const lyingHamstringStretch: CatalogExercise = {
   animation: {
     cameraYaw: 10,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(
+    keyframes: createHoldKeyframes(
       thighRaised,
       extendPose(thighRaised, { rightLeg: aimLimb(100, { bend: 4, endAngle: 0 }) }),
     ),
@@ -140,9 +141,10 @@ const fullBodyStretch: CatalogExercise = {
   posture: 'floor',
   tags: ['cooldown'],
   animation: {
-    cameraYaw: 22,
+    cameraYaw: 26,
+    cameraPitch: 30,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(
+    keyframes: createHoldKeyframes(
       lyingFlat,
       extendPose(lyingFlat, {
         arms: aimLimb(172, { spread: 8 }),

@@ -1,17 +1,9 @@
-import {
-  QUADRUPED,
-  STANDING,
-  aimLimb,
-  extendPose,
-  mirrorPose,
-  plantFoot,
-  plantPalm,
-} from '@repless/figure';
+import { QUADRUPED, STANDING, aimLimb, extendPose, plantFoot, plantPalm } from '@repless/figure';
+import { createAlternatingKeyframes, createHoldKeyframes } from '../common/keyframes';
+import { STANDING_HANDS_ON_HIPS } from '../common/poses';
 import type { CatalogExercise } from '../types';
-import { HANDS_ON_HIPS, createStretchKeyframes } from './poses';
 
-const headForward = extendPose(STANDING, { arms: HANDS_ON_HIPS });
-const headTurned = extendPose(headForward, { headTurn: 75 });
+const headTurned = extendPose(STANDING_HANDS_ON_HIPS, { headTurn: 75 });
 const neckTurns: CatalogExercise = {
   id: 'neck_turns',
   pattern: 'stretch',
@@ -23,11 +15,7 @@ const neckTurns: CatalogExercise = {
   animation: {
     cameraYaw: 90,
     posterIndex: 0,
-    keyframes: [headTurned, mirrorPose(headTurned)].map(pose => ({
-      pose,
-      moveSeconds: 2,
-      holdSeconds: 1,
-    })),
+    keyframes: createAlternatingKeyframes([headTurned], { moveSeconds: 2, holdSeconds: 1 }),
   },
 };
 
@@ -45,7 +33,7 @@ const chinToChestStretch: CatalogExercise = {
   animation: {
     cameraYaw: 12,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(
+    keyframes: createHoldKeyframes(
       handsOnBreastbone,
       extendPose(handsOnBreastbone, { curl: 10, headNod: 50 }),
     ),
@@ -58,8 +46,7 @@ const handOnHead = extendPose(STANDING, {
 });
 const lookingDown = extendPose(handOnHead, {
   curl: 10,
-  sideBend: 10,
-  lean: -3,
+  sideBend: 7,
   headNod: 38,
   headTurn: 42,
   rightArm: aimLimb(132, { spread: 37, bend: 115, rotation: -51, endAngle: 0 }),
@@ -75,7 +62,7 @@ const diagonalNeckStretch: CatalogExercise = {
   animation: {
     cameraYaw: 80,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(handOnHead, lookingDown),
+    keyframes: createHoldKeyframes(handOnHead, lookingDown),
   },
 };
 
@@ -95,7 +82,7 @@ const crossBodyShoulderStretch: CatalogExercise = {
   animation: {
     cameraYaw: 88,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(
+    keyframes: createHoldKeyframes(
       extendPose(STANDING, { rightArm: aimLimb(70, { spread: 10 }) }),
       armAcrossChest,
     ),
@@ -122,7 +109,7 @@ const overheadTricepsStretch: CatalogExercise = {
   animation: {
     cameraYaw: -80,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(armOverhead, elbowOverhead),
+    keyframes: createHoldKeyframes(armOverhead, elbowOverhead),
   },
 };
 
@@ -141,7 +128,7 @@ const standingChestStretch: CatalogExercise = {
   animation: {
     cameraYaw: 10,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(
+    keyframes: createHoldKeyframes(
       handsBehindBack,
       extendPose(handsBehindBack, { curl: -24, headNod: -6, arms: aimLimb(-60, { spread: -12 }) }),
     ),
@@ -172,7 +159,7 @@ const upperBackStretch: CatalogExercise = {
   animation: {
     cameraYaw: 10,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(handsAtChest, backRounded),
+    keyframes: createHoldKeyframes(handsAtChest, backRounded),
   },
 };
 
@@ -191,7 +178,7 @@ const wristStretch: CatalogExercise = {
   animation: {
     cameraYaw: 24,
     posterIndex: 1,
-    keyframes: createStretchKeyframes(fingersBack, extendPose(fingersBack, { x: -12, y: 47 })),
+    keyframes: createHoldKeyframes(fingersBack, extendPose(fingersBack, { x: -12, y: 47 })),
   },
 };
 

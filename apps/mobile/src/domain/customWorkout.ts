@@ -7,14 +7,20 @@ export const WORKOUT_NAME_LENGTH_LIMITS = { min: 1, max: 40 } as const;
 export const STEP_COUNT_LIMITS = { min: 1, max: 50 } as const;
 export const ROUND_LIMITS = { min: 1, max: 10 } as const;
 
-export type CustomStep = Timing & { id: string; exerciseId: string };
+export type CustomStep = Timing & { exerciseId: string };
 
 /** What the user edits. `steps` is in playing order. */
-export type WorkoutDraft = { name: string; rounds: number; steps: CustomStep[] };
+export type WorkoutFormValues = { name: string; rounds: number; steps: CustomStep[] };
 
-export type CustomWorkout = WorkoutDraft & { id: string };
+export type CustomWorkout = WorkoutFormValues & { id: string };
 
-export const workoutDraftSchema = z.object({
+const stepSchema = timingSchema.extend({ exerciseId: z.string() });
+
+function createStepListSchema<Step extends z.ZodType>(schema: Step): z.ZodArray<Step> {
+  return z.array(schema).min(STEP_COUNT_LIMITS.min).max(STEP_COUNT_LIMITS.max);
+}
+
+export const workoutFormSchema = z.object({
   name: z
     .string()
     .transform(normalizeLine)
@@ -23,8 +29,10 @@ export const workoutDraftSchema = z.object({
       return length >= WORKOUT_NAME_LENGTH_LIMITS.min && length <= WORKOUT_NAME_LENGTH_LIMITS.max;
     }),
   rounds: z.int().min(ROUND_LIMITS.min).max(ROUND_LIMITS.max),
-  steps: z
-    .array(timingSchema.extend({ id: z.string(), exerciseId: z.string() }))
-    .min(STEP_COUNT_LIMITS.min)
-    .max(STEP_COUNT_LIMITS.max),
+  steps: createStepListSchema(stepSchema),
+});
+
+/** A workout that is ready to be stored: each step has its row id. */
+export const workoutDraftSchema = workoutFormSchema.extend({
+  steps: createStepListSchema(stepSchema.extend({ id: z.string() })),
 });

@@ -1,0 +1,59 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { TextField } from '@repless/ui';
+import { Controller, useForm, type Control, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  TIMING_FIELDS,
+  TIMING_LIMITS,
+  timingInputSchema,
+  type TimingInput,
+} from '@/domain/timingInput';
+import type { Timing } from '@/domain/workout/types';
+
+export function useTimingForm({
+  workSec,
+  restSec,
+}: Timing): UseFormReturn<TimingInput, unknown, Timing> {
+  return useForm({
+    resolver: zodResolver(timingInputSchema),
+    defaultValues: { workSec: String(workSec), restSec: String(restSec) },
+    // Typing "45" passes through "4", which must not show an error.
+    mode: 'onTouched',
+  });
+}
+
+type TimingFieldsProps = { control: Control<TimingInput, unknown, Timing>; onSubmit: () => void };
+
+export function TimingFields({ control, onSubmit }: TimingFieldsProps) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row gap-3">
+      {TIMING_FIELDS.map(name => (
+        <Controller
+          key={name}
+          control={control}
+          name={name}
+          render={({ field, fieldState }) => {
+            const range = t('timing.range', TIMING_LIMITS[name]);
+            return (
+              <TextField
+                ref={field.ref}
+                label={t(`timing.${name}`)}
+                hint={range}
+                error={fieldState.invalid ? range : undefined}
+                value={field.value}
+                onChangeText={field.onChange}
+                onBlur={field.onBlur}
+                onSubmitEditing={onSubmit}
+                inputMode="numeric"
+                selectTextOnFocus
+                containerClassName="min-w-0 flex-1"
+              />
+            );
+          }}
+        />
+      ))}
+    </View>
+  );
+}

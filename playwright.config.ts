@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
+import { MAILBOX_PORT } from './e2e/support/mailbox';
 import { API_PORT, PREVIEW_PORT, SMTP_PORT } from './e2e/support/ports';
 
 const PHONE = { width: 390, height: 844 };
@@ -61,6 +62,7 @@ export default defineConfig({
           command: `sirv .artifacts/preview --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
           port: PREVIEW_PORT,
         },
+        { command: 'tsx e2e/support/mailboxServer.ts', port: MAILBOX_PORT },
         {
           command: `poetry -C apps/server run python -m dev --host 127.0.0.1 --port ${API_PORT} --smtp-port ${SMTP_PORT} --reset-database`,
           env: { DATABASE_URL: getTestDatabaseUrl() },

@@ -16,7 +16,7 @@ test('Play opens the preferences until enough exercises remain', async ({ app, p
   await restoreJumpingOnlyProfile(app, ['excludeJumping']);
   await app.pressButton('Play Advanced');
   await expect(
-    page.getByText('Too few exercises remain for an Advanced workout.').last(),
+    page.getByText('Too few exercises remain for an Advanced workout.').filter({ visible: true }),
   ).toBeVisible();
   await app.getControl('switch', 'No jumping').click();
   await app.pressButton('Close');

@@ -19,7 +19,7 @@ test('restoring a backup', async ({ app, page, capture }) => {
   await app.scrollToTop(app.getHeading(t('settings.data')));
   await capture('backup-settings');
   await pickFile(app, t('backup.import'), BACKUP_TEXT);
-  await expect(page.getByText(t('backup.upToDate')).last()).toBeVisible();
+  await expect(page.getByText(t('backup.upToDate')).filter({ visible: true })).toBeVisible();
   await capture('backup-up-to-date');
   await app.pressButton(t('common.done'));
 

@@ -33,8 +33,8 @@ test('preferences with too few exercises', async ({ app, page, capture }) => {
   await capture('preferences-blocked');
   const jumpingSwitch = app.getControl('switch', t('preferences.names.excludeJumping'));
   await jumpingSwitch.click();
-  await expect(page.getByText(t('preferences.ready')).last()).toBeVisible();
+  await expect(page.getByText(t('preferences.ready')).filter({ visible: true })).toBeVisible();
   await jumpingSwitch.click();
-  await page.getByText(t('preferences.refused')).last().scrollIntoViewIfNeeded();
+  await page.getByText(t('preferences.refused')).filter({ visible: true }).scrollIntoViewIfNeeded();
   await capture('preferences-refused');
 });

@@ -19,12 +19,10 @@ function PoolMeter({ level, poolSize }: PoolMeterProps) {
       accessible
       role="group"
       aria-label={`${levelName}: ${t('units.exercises', { count: poolSize })}`}
-      className="grow gap-1.5"
+      className="min-w-[45%] grow gap-1.5"
     >
       <View className="flex-row flex-wrap items-baseline gap-x-2">
-        <Text variant="headline" isTabular>
-          {poolSize}
-        </Text>
+        <Text variant="headline">{poolSize}</Text>
         <Text variant="caption" tone="muted">
           {levelName}
         </Text>

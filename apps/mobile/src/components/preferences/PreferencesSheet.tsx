@@ -1,6 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { ListGroup, ListRow, Sheet, Text } from '@repless/ui';
+import type { LucideIcon } from 'lucide-react-native';
+import Bone from 'lucide-react-native/icons/bone';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Hand from 'lucide-react-native/icons/hand';
+import PersonStanding from 'lucide-react-native/icons/person-standing';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setPreference } from '@/application/preferences/preferences';
@@ -10,7 +15,13 @@ import { useOperation } from '@/hooks/app/useOperation';
 import { usePoolFilter } from '@/hooks/preferences/usePoolFilter';
 import { PoolSummary } from './PoolSummary';
 import { PoolSwitchRow } from './PoolSwitchRow';
-import { PREFERENCE_ICONS } from './preferenceIcons';
+
+const PREFERENCE_ICONS: Record<Preference, LucideIcon> = {
+  excludeJumping: Footprints,
+  excludeFloor: PersonStanding,
+  excludeWristLoad: Hand,
+  excludeKneeLoad: Bone,
+};
 
 type PreferencesSheetProps = {
   /** The level of the workout that could not start because its pool is too small. */

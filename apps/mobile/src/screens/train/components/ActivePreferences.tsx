@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Chip } from '@repless/ui';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PREFERENCE_ICONS } from '@/components/preferences/preferenceIcons';
 import { PreferencesSheet } from '@/components/preferences/PreferencesSheet';
 import { usePoolFilter } from '@/hooks/preferences/usePoolFilter';
 
@@ -21,7 +19,6 @@ export function ActivePreferences() {
             <Chip
               key={preference}
               role="button"
-              icon={PREFERENCE_ICONS[preference]}
               label={t(`preferences.names.${preference}`)}
               isSelected={false}
               onPress={() => setIsSheetOpen(true)}
@@ -30,7 +27,6 @@ export function ActivePreferences() {
           {excludedIds.size > 0 && (
             <Chip
               role="button"
-              icon={EyeOff}
               label={t('exclusions.count', { count: excludedIds.size })}
               isSelected={false}
               onPress={() => navigation.navigate('ExcludedExercises')}

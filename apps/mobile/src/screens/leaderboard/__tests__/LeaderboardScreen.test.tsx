@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { requestSignInCode } from '@/application/account/account';
 import { uploadPendingSessions } from '@/application/account/uploadSessions';
+import { serializeBackup } from '@/application/backup/exportBackup';
 import { getProfile } from '@/data/local/profiles';
 import { attachNetwork, countSyncStates, insertPendingSessions, signInAs } from '@testing/account';
 import {
@@ -158,6 +159,21 @@ describe('the leaderboard', () => {
 describe('the upload queue', () => {
   it('runs at launch', async () => {
     const { context } = await setUpApp({ pendingCount: 3 });
+    expect(countSyncStates(context.database)).toEqual({ synced: 3 });
+  });
+
+  it('runs after a backup import', async () => {
+    const oldPhone = await createTestContext({ history: 'threeDayStreak' });
+    const backup = serializeBackup(oldPhone.database, Date.now());
+    const { context } = await setUpApp();
+    context.backupFiles.pickFile.mockResolvedValue({
+      sizeBytes: backup.length,
+      readText: async () => backup,
+    });
+    await pressControl('tab', 'Settings');
+    await pressButton('Import a backup');
+    await pressButton('Import');
+    await flushUpdates();
     expect(countSyncStates(context.database)).toEqual({ synced: 3 });
   });
 

@@ -28,9 +28,7 @@ export function EntryRow({ entry, period }: EntryRowProps) {
         <Text weight={600} numberOfLines={1} className="max-w-full">
           {entry.displayName}
         </Text>
-        <Text weight={700} isTabular>
-          {score}
-        </Text>
+        <Text weight={700}>{score}</Text>
       </View>
     </View>
   );

@@ -8,7 +8,7 @@ import { EntryRow } from './EntryRow';
 type OwnRowProps = { leaderboard: Leaderboard };
 
 /** Stays above the tab bar and overlaps the end of the list. */
-export function OwnRow({ leaderboard: { currentUser, period } }: OwnRowProps) {
+export function OwnRow({ leaderboard: { currentUser, entries, period } }: OwnRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { rank, displayName } = currentUser;
@@ -21,6 +21,7 @@ export function OwnRow({ leaderboard: { currentUser, period } }: OwnRowProps) {
         onPress={() => navigation.navigate('LeaderboardProfile')}
       />
     );
+  if (entries.length === 0) return null;
   return (
     <HeroCard className="mx-3 -mt-7 mb-2.5 rounded-card px-2 py-0.5">
       {rank === null ? (

@@ -17,7 +17,7 @@ export function LoadingList() {
           <View key={index} className="h-14 flex-row items-center gap-3 px-4">
             <Skeleton className="h-4 w-6" />
             <Skeleton className="size-7" />
-            <Skeleton className={`h-4 ${nameWidth}`} />
+            <Skeleton className={`h-4 shrink ${nameWidth}`} />
             <View className="flex-1" />
             <Skeleton className="h-4 w-10" />
           </View>

@@ -1,21 +1,71 @@
 import type { Language } from './languages';
-import type englishVoice from './locales/en/voice.json';
 import { englishUi } from './locales/en/ui';
+import type englishVoice from './locales/en/voice.json';
 
+export type InterfaceTexts = typeof englishUi;
 export type ExerciseText = { name: string; description: string; cue: string };
 export type VoiceLines = Record<keyof typeof englishVoice, string>;
 
-/** Returns the text of every exercise by id. The file is parsed on the first call. */
-export function loadExerciseTexts(_language: Language): Record<string, ExerciseText> {
-  return require('./locales/en/exercises.json');
+type Loaders = Record<'ui' | 'exercises' | 'voice', () => unknown>;
+
+/** Metro evaluates a module on its first `require`, so only the files in use are parsed. */
+const LOADERS: Record<Language, Loaders> = {
+  en: {
+    ui: () => englishUi,
+    exercises: (): unknown => require('./locales/en/exercises.json'),
+    voice: (): unknown => require('./locales/en/voice.json'),
+  },
+  de: {
+    ui: () => englishUi,
+    exercises: (): unknown => require('./locales/de/exercises.json'),
+    voice: (): unknown => require('./locales/de/voice.json'),
+  },
+  ja: {
+    ui: () => englishUi,
+    exercises: (): unknown => require('./locales/ja/exercises.json'),
+    voice: (): unknown => require('./locales/ja/voice.json'),
+  },
+  es: {
+    ui: () => englishUi,
+    exercises: (): unknown => require('./locales/es/exercises.json'),
+    voice: (): unknown => require('./locales/es/voice.json'),
+  },
+  'pt-PT': {
+    ui: () => englishUi,
+    exercises: (): unknown => require('./locales/pt-PT/exercises.json'),
+    voice: (): unknown => require('./locales/pt-PT/voice.json'),
+  },
+  fr: {
+    ui: () => englishUi,
+    exercises: (): unknown => require('./locales/fr/exercises.json'),
+    voice: (): unknown => require('./locales/fr/voice.json'),
+  },
+  'pt-BR': {
+    ui: () => englishUi,
+    exercises: (): unknown => require('./locales/pt-BR/exercises.json'),
+    voice: (): unknown => require('./locales/pt-BR/voice.json'),
+  },
+  nl: {
+    ui: () => englishUi,
+    exercises: (): unknown => require('./locales/nl/exercises.json'),
+    voice: (): unknown => require('./locales/nl/voice.json'),
+  },
+  ru: {
+    ui: () => englishUi,
+    exercises: (): unknown => require('./locales/ru/exercises.json'),
+    voice: (): unknown => require('./locales/ru/voice.json'),
+  },
+};
+
+export function loadInterfaceTexts(language: Language): InterfaceTexts {
+  return LOADERS[language].ui() as InterfaceTexts;
 }
 
-export function loadVoiceLines(_language: Language): VoiceLines {
-  return require('./locales/en/voice.json');
+/** Returns the text of every exercise by id. */
+export function loadExerciseTexts(language: Language): Record<string, ExerciseText> {
+  return LOADERS[language].exercises() as Record<string, ExerciseText>;
 }
 
-export type InterfaceTexts = typeof englishUi;
-
-export function loadInterfaceTexts(_language: Language): InterfaceTexts {
-  return englishUi;
+export function loadVoiceLines(language: Language): VoiceLines {
+  return LOADERS[language].voice() as VoiceLines;
 }

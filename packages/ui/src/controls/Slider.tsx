@@ -19,9 +19,10 @@ export function Slider({ label, onChange, ...rangeProps }: SliderProps) {
   return (
     <NativeSlider
       aria-label={label}
-      aria-valuenow={rangeProps.value}
-      aria-valuemin={rangeProps.minimumValue}
-      aria-valuemax={rangeProps.maximumValue}
+      // React Native accepts only integers here, so the value is given in percent.
+      aria-valuenow={Math.round((100 * rangeProps.value) / rangeProps.maximumValue)}
+      aria-valuemin={0}
+      aria-valuemax={100}
       tapToSeek
       onValueChange={onChange}
       minimumTrackTintColor={accentColor}

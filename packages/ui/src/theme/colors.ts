@@ -1,6 +1,6 @@
 import { useCSSVariable, useUniwind } from 'uniwind';
 
-/** The colours of theme.css, for props that take no class name. */
+/** The colours of palette.css, for props that take no class name. */
 export type ColorToken =
   | 'background'
   | 'foreground'
@@ -20,7 +20,7 @@ export type ColorToken =
   | 'danger';
 
 export function useColor(token: ColorToken): string {
-  return useCSSVariable(`--color-${token}`) as string;
+  return useCSSVariable(`--palette-${token}`) as string;
 }
 
 /** The theme of the nearest `DarkScope`, or else the system's. */

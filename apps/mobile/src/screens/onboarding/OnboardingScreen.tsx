@@ -4,6 +4,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { completeOnboarding, type OnboardingAnswers } from '@/application/profile/profile';
 import { ExerciseAnimation } from '@/components/figure/ExerciseAnimation';
 import { FirstNameField, nameFormSchema } from '@/components/profile/FirstNameField';
@@ -15,12 +16,13 @@ import { useOperation } from '@/hooks/app/useOperation';
 import { OnboardingStep } from './components/OnboardingStep';
 import { RestoreBackupButton } from './components/RestoreBackupButton';
 
-const FIGURE_SIZE = 220;
+const FIGURE_HEIGHT_RATIO = 0.33;
 
 export function OnboardingScreen() {
   const { t } = useTranslation();
   const runOperation = useOperation();
   const { language } = useLocale();
+  const figureSize = Math.round(useWindowDimensions().height * FIGURE_HEIGHT_RATIO);
   const [step, setStep] = useState<'name' | 'language' | 'level'>('name');
   const [answers, setAnswers] = useState<OnboardingAnswers>({
     firstName: null,
@@ -52,7 +54,7 @@ export function OnboardingScreen() {
         >
           <FirstNameField control={nameForm.control} onSubmit={submitName} />
           <HeroCard className="grow items-center justify-center p-3">
-            <ExerciseAnimation exerciseId="jumping_jack" size={FIGURE_SIZE} isPlaying />
+            <ExerciseAnimation exerciseId="jumping_jack" size={figureSize} isPlaying />
           </HeroCard>
           <RestoreBackupButton />
         </OnboardingStep>

@@ -1,4 +1,5 @@
 import { getEndMs } from '@/domain/workout/timing';
+import type { Phase } from '@/domain/workout/types';
 import type { WorkoutSnapshot } from '@/stores/workoutStore';
 
 export type PhaseMode = 'work' | 'recovery' | 'paused';
@@ -15,4 +16,9 @@ export function getRemainingMs({ phase, activeMs }: WorkoutSnapshot): number {
 
 export function getRemainingSec(workout: WorkoutSnapshot): number {
   return Math.ceil(getRemainingMs(workout) / 1000);
+}
+
+/** Whether `phase.exercise` is the next exercise instead of the one in progress. */
+export function isPreparingPhase({ type }: Phase): boolean {
+  return type === 'getReady' || type === 'rest';
 }

@@ -25,7 +25,7 @@ export function CountdownRing() {
   return (
     <View
       aria-hidden
-      testID="countdown-ring"
+
       className="min-h-32 grow items-center justify-center"
       onLayout={handleLayout}
     >
@@ -34,7 +34,9 @@ export function CountdownRing() {
           className="absolute items-center justify-center rounded-full bg-surface"
           style={{ width: size, height: size }}
         >
-          <DemonstrationFigure size={size - FIGURE_INSET} />
+          <View testID="demonstration-figure">
+            <DemonstrationFigure size={size - FIGURE_INSET} />
+          </View>
           <View className="absolute">
             <Ring size={size} />
           </View>

@@ -4,7 +4,7 @@ import { View, useWindowDimensions } from 'react-native';
 import { useExerciseTexts } from '@/hooks/exercises/useExerciseTexts';
 import { useWorkoutValue } from '@/hooks/workout/useWorkout';
 import { formatClock, formatSpokenDuration } from '@/i18n/format';
-import { getPhaseMode, getRemainingSec } from '../phaseDisplay';
+import { getPhaseMode, getRemainingSec, isPreparingPhase } from '../phaseDisplay';
 
 const LABEL_TONES = { work: 'accent-text', recovery: 'rest', paused: 'muted' } as const;
 const COMPACT_HEIGHT = 700;
@@ -19,6 +19,8 @@ export function PhaseReadout() {
   const phaseLabel = mode === 'paused' ? t('player.paused') : t(`player.phases.${phase.type}`);
   const sideLabel =
     phase.type === 'work' && phase.side ? ` · ${t(`player.sides.${phase.side}`)}` : '';
+  const nameVariant = isCompact ? 'title' : 'headline';
+  const isPreparing = isPreparingPhase(phase);
   return (
     <View className="items-center">
       <Text
@@ -33,9 +35,14 @@ export function PhaseReadout() {
       {/* Two lines are reserved, so that the ring keeps its size from one exercise to the next. */}
       <Text
         testID="exercise-name"
-        variant={isCompact ? 'title' : 'headline'}
+        variant={nameVariant}
         className={isCompact ? 'min-h-[54px] text-center' : 'min-h-16 text-center'}
       >
+        {isPreparing && (
+          <Text variant={nameVariant} tone="muted">
+            {t('player.nextUpPrefix')}{' '}
+          </Text>
+        )}
         {exerciseTexts[phase.exercise.id].name}
       </Text>
     </View>

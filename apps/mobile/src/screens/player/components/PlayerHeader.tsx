@@ -57,7 +57,7 @@ function ElapsedTime() {
       : t('player.elapsedOfTotal', { elapsed, total: formatSpokenDuration(totalSec) });
   return (
     <View accessible role="timer" aria-label={label} className="flex-row gap-1">
-      <Text variant="heading" isTabular>
+      <Text testID="elapsed-time" variant="heading" isTabular>
         {formatClock(activeSec)}
       </Text>
       <Text variant="heading" tone="muted" isTabular>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ExerciseThumbnail } from '@/components/library/ExerciseThumbnail';
 import { useExerciseTexts } from '@/hooks/exercises/useExerciseTexts';
 import { useWorkoutControls, useWorkoutValue } from '@/hooks/workout/useWorkout';
+import { isPreparingPhase } from '../phaseDisplay';
 
 const CARD_CLASS_NAME = 'min-h-[76px] flex-row items-center gap-3 px-2.5 py-2';
 
@@ -13,7 +14,7 @@ export function UpcomingCard() {
   const { t } = useTranslation();
   const exerciseTexts = useExerciseTexts();
   const controls = useWorkoutControls();
-  const phaseType = useWorkoutValue(workout => workout.phase.type);
+  const isPreparing = useWorkoutValue(workout => isPreparingPhase(workout.phase));
   const nextExercise = useWorkoutValue(workout => workout.nextExercise);
   const pauseReason = useWorkoutValue(workout => workout.pauseReason);
   const canSwap = useWorkoutValue(workout => workout.canSwap);
@@ -23,13 +24,12 @@ export function UpcomingCard() {
   if (!nextExercise) return <MessageCard message={t('player.lastExercise')} />;
 
   const { name, cue } = exerciseTexts[nextExercise.id];
-  const isPreparing = phaseType === 'getReady' || phaseType === 'rest';
   return (
     <Card className={CARD_CLASS_NAME}>
       {!isPreparing && <ExerciseThumbnail exerciseId={nextExercise.id} size={56} />}
       <View className={isPreparing ? 'flex-1 pl-2' : 'flex-1'}>
         <Text variant="overline" tone="muted">
-          {t('player.nextUp')}
+          {isPreparing ? t('library.cue') : t('player.nextUp')}
         </Text>
         <Text testID="upcoming-text" weight={isPreparing ? 500 : 700}>
           {isPreparing ? cue : name}

@@ -59,6 +59,14 @@ export class AppDriver {
     }
   }
 
+  /** Airplane mode. The preview's own server stays reachable: it stands in for the app's bundle. */
+  async blockApi() {
+    await this.page.route(
+      url => url.port === String(API_PORT),
+      route => route.abort('internetdisconnected'),
+    );
+  }
+
   /** Ends the process without warning and starts it again. */
   async relaunch() {
     await this.page.reload();
@@ -111,6 +119,19 @@ export class AppDriver {
 
   async advanceSeconds(seconds: number) {
     await this.page.clock.runFor(seconds * 1000);
+  }
+
+  /** The clock also runs in real time, so a fixed step could overshoot on a slow machine. */
+  async advanceUntilElapsed(targetSec: number) {
+    const getElapsedSec = async () => {
+      const [minutes, seconds] = (await this.page.getByTestId('elapsed-time').innerText()).split(
+        ':',
+      );
+      return Number(minutes) * 60 + Number(seconds);
+    };
+    for (let elapsedSec = 0; elapsedSec < targetSec; elapsedSec = await getElapsedSec()) {
+      await this.advanceSeconds(Math.min(30, targetSec - elapsedSec));
+    }
   }
 
   async advanceUntilPhase(phase: PhaseType) {

@@ -31,5 +31,6 @@ setUpTests();
 // A Thursday morning in the machine's time zone.
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2027, 0, 14, 9) });
+  jest.clearAllMocks();
   setDeviceLocale('en-GB');
 });

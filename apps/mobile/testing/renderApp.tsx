@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import { App } from '@/root/App';
 import {
   advanceWorkoutSeconds,
@@ -46,5 +47,12 @@ export async function typeText(label: string, text: string) {
 
 export async function playSeconds(context: TestContext, seconds: number) {
   await act(() => advanceWorkoutSeconds(context, seconds, 500));
+  await flushUpdates();
+}
+
+/** Calls every listener that has subscribed to the mocked `AppState` in this test. */
+export async function emitAppState(status: AppStateStatus) {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  await act(() => calls.forEach(([, listener]) => listener(status)));
   await flushUpdates();
 }

@@ -5,7 +5,7 @@ const WORD_SEPARATOR = /[\s-]+/;
 const PLURAL_ENDING = /(?<=..)e?s$/;
 
 /** Drops case, accents, character width, the kana script, punctuation and spaces. */
-function foldText(text: string): string {
+export function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
@@ -31,11 +31,12 @@ export function createSearchIndex<Item>(
 /** Returns the items with a name that contains every word of `query`, best matches first. */
 export function searchItems<Item>(index: SearchIndex<Item>, query: string): Item[] {
   const foldedQuery = foldText(query);
+  const singularQuery = foldedQuery.replace(PLURAL_ENDING, '');
   const stems = query.split(WORD_SEPARATOR).map(word => foldText(word).replace(PLURAL_ENDING, ''));
 
   function getRank(keys: string[]): number {
-    if (keys.includes(foldedQuery)) return 0;
-    return keys.some(key => key.startsWith(foldedQuery)) ? 1 : 2;
+    if (keys.includes(foldedQuery) || keys.includes(singularQuery)) return 0;
+    return keys.some(key => key.startsWith(singularQuery)) ? 1 : 2;
   }
 
   const itemsByRank: Item[][] = [[], [], []];

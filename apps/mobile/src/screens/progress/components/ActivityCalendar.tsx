@@ -7,7 +7,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Calendar } from 'react-native-calendars';
+// The package's index also bundles its agenda and timeline views, with moment: 0.4 MB of bytecode.
+import Calendar from 'react-native-calendars/src/calendar';
 import { getLocalDate, listWeekDates, toNoonTimestamp } from '@/domain/history/localDate';
 import { useLocale } from '@/hooks/app/useLocale';
 import { useCountedDates } from '@/hooks/history/useHistory';

@@ -3,7 +3,10 @@ import {
   draftWorkout,
   expectStepOrder,
   getField,
+  getStepHandle,
   getSteps,
+  scrollToLastStep,
+  selectFirstExercises,
   setBillingMode,
   setSubscribed,
 } from '../support/pro';
@@ -58,14 +61,14 @@ test('a workout plays in the order of a drag, and is gone once deleted', async (
   const expectedOrder = ['jumping_jack', 'glute_bridge', 'push_up'];
   await app.open({ history: 'noSessions', isPro: true });
   await draftWorkout(app, 'Morning core', EXERCISE_IDS);
-  await dragStep(app, 'jumping_jack', 'glute_bridge');
+  await dragStep(app, getStepHandle(app, 'jumping_jack'), getStepHandle(app, 'glute_bridge'));
   await expectStepOrder(app, expectedOrder);
   await app.pressButton('Save');
 
   await app.pressButton('Play Morning core');
   for (const exerciseId of expectedOrder) {
     await app.skipUntilPhase('work');
-    await expect(app.getHeading(app.getExerciseName(exerciseId))).toBeVisible();
+    await expect(page.getByTestId('exercise-name')).toHaveText(app.getExerciseName(exerciseId));
     await app.advanceSeconds(2);
     await app.pressButton('Skip');
   }
@@ -104,7 +107,10 @@ test('a work time of 200 seconds shows the range, and a valid one reaches the Tr
   await expect(page.getByText('50 s work, 15 s rest')).toHaveCount(2);
 });
 
-test('a workout survives a lapse and a relaunch, and plays after a renewal', async ({ app }) => {
+test('a workout survives a lapse and a relaunch, and plays after a renewal', async ({
+  app,
+  page,
+}) => {
   await app.open({ history: 'noSessions', isPro: true });
   await draftWorkout(app, 'Morning core', ['push_up']);
   await app.pressButton('Save');
@@ -115,5 +121,19 @@ test('a workout survives a lapse and a relaunch, and plays after a renewal', asy
   await app.pressButton('Unlock Morning core with Pro');
   await app.pressButton('Buy Pro');
   await app.pressButton('Continue');
-  await expect(app.getHeading(app.getExerciseName('push_up'))).toBeVisible();
+  await expect(page.getByTestId('exercise-name')).toContainText('Push-up');
+});
+
+test('the last of 50 steps can be dragged', async ({ app, page }) => {
+  await app.open({ history: 'noSessions', isPro: true });
+  await app.pressButton('Create a workout');
+  await app.pressButton('Add exercise');
+  const names = await selectFirstExercises(app, 50);
+  await app.pressButton('Add 50 exercises');
+  await scrollToLastStep(app, names[49]);
+
+  const getHandle = (index: number) => app.getButton(`Edit or move ${names[index]}`);
+  await dragStep(app, getHandle(49), getHandle(47));
+  await expect(getSteps(app)).toContainText([names[46], names[49], names[47], names[48]]);
+  await expect(page.getByText('A workout holds up to 50 exercises.')).toBeVisible();
 });

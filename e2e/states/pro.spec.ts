@@ -1,7 +1,9 @@
 import {
   getField,
   getStepHandle,
+  scrollToLastStep,
   selectExercises,
+  selectFirstExercises,
   setBillingMode,
   setSubscribed,
 } from '../support/pro';
@@ -81,6 +83,18 @@ test('workout editor', async ({ app, capture }) => {
   await app.getButton(t('myWorkouts.unlock', { name })).waitFor();
   await app.scrollToTop(app.getHeading(t('myWorkouts.title')));
   await capture('my-workouts-lapsed');
+});
+
+test('workout editor at the step limit', async ({ app, capture }) => {
+  const { t } = app;
+  await app.open({ history: 'noSessions', isPro: true });
+  await app.pressButton(t('myWorkouts.create'));
+  await app.pressButton(t('editor.addExercise'));
+  const names = await selectFirstExercises(app, 50);
+  await capture('editor-picker-full');
+  await app.pressButton(t('editor.addSelected', { count: 50 }));
+  await scrollToLastStep(app, names[49]);
+  await capture('editor-full');
 });
 
 test('timing and subscription settings', async ({ app, capture }) => {

@@ -36,6 +36,26 @@ export async function selectExercises(app: AppDriver, exerciseIds: string[]) {
   }
 }
 
+/** Selects the first `count` exercises of the open picker and returns their names. */
+export async function selectFirstExercises({ page }: AppDriver, count: number) {
+  const names: string[] = [];
+  const option = page.locator('[role=checkbox][aria-checked=false][aria-label*="·"]').first();
+  while (names.length < count) {
+    names.push(await option.locator('[dir]').first().innerText());
+    await option.click();
+  }
+  return names;
+}
+
+/** The list is virtualised, so each scroll renders only a few more steps. */
+export async function scrollToLastStep(app: AppDriver, lastName: string) {
+  await expect(async () => {
+    await app.scrollToTop(getSteps(app).last());
+    await expect(getSteps(app).last()).toContainText(lastName, { timeout: 200 });
+  }).toPass({ intervals: [100] });
+  await app.scrollToTop(getSteps(app).last());
+}
+
 /** Opens the editor from the Train tab and fills it, without saving. */
 export async function draftWorkout(app: AppDriver, name: string, exerciseIds: string[]) {
   await app.pressButton(app.t('myWorkouts.create'));
@@ -50,12 +70,11 @@ export function getStepHandle(app: AppDriver, exerciseId: string): Locator {
 }
 
 /** Holds the handle of one step with the mouse and drops it on another step. */
-export async function dragStep(app: AppDriver, exerciseId: string, targetExerciseId: string) {
-  const { page } = app;
-  await getStepHandle(app, exerciseId).hover();
-  const source = await getStepHandle(app, exerciseId).boundingBox();
-  const target = await getStepHandle(app, targetExerciseId).boundingBox();
-  if (!source || !target) throw new Error(`Cannot drag ${exerciseId}: a handle is not visible`);
+export async function dragStep({ page }: AppDriver, handle: Locator, targetHandle: Locator) {
+  await handle.hover();
+  const source = await handle.boundingBox();
+  const target = await targetHandle.boundingBox();
+  if (!source || !target) throw new Error(`Cannot drag ${handle}: a handle is not visible`);
 
   // With selected text, Chromium starts its own drag and cancels the pointer.
   await page.evaluate(() => getSelection()?.removeAllRanges());

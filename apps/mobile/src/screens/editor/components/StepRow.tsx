@@ -2,7 +2,7 @@ import { Icon, SwipeToDelete, Text, Touchable } from '@repless/ui';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, useWindowDimensions } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { ExerciseThumbnail } from '@/components/library/ExerciseThumbnail';
 import type { CustomStep } from '@/domain/customWorkout';
@@ -10,6 +10,8 @@ import { useExerciseTexts } from '@/hooks/exercises/useExerciseTexts';
 import { TimingPills } from './TimingPills';
 
 const HANDLE_DRAG_DELAY_MS = 120;
+/** Below this width, in text-sized points, the timing needs the thumbnail's space. */
+const MIN_WIDTH_FOR_THUMBNAIL = 340;
 
 type StepRowProps = CustomStep & {
   index: number;
@@ -31,6 +33,7 @@ export const StepRow = memo(function StepRow({
   onRemove,
 }: StepRowProps) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const startDrag = useReorderableDrag();
   const { name } = useExerciseTexts()[exerciseId];
   const timingSummary = t('timing.summary', {
@@ -60,9 +63,13 @@ export const StepRow = memo(function StepRow({
               tabIndex={-1}
               onPress={editStep}
               onLongPress={startDrag}
-              className="flex-1 flex-row items-center gap-3 py-2.5 pl-2.5 active:opacity-60"
+              className="flex-1 flex-row items-center gap-3 py-2.5 pl-4 active:opacity-60"
             >
-              <ExerciseThumbnail exerciseId={exerciseId} size={62} />
+              {width / fontScale >= MIN_WIDTH_FOR_THUMBNAIL && (
+                <View className="-ml-1.5">
+                  <ExerciseThumbnail exerciseId={exerciseId} size={62} />
+                </View>
+              )}
               <View
                 testID="workout-step"
                 accessible

@@ -12,7 +12,7 @@ export function PaywallHero() {
   const { width, fontScale } = useWindowDimensions();
   return (
     <View className="flex-row items-center">
-      <View className="flex-1 gap-1">
+      <View className="flex-1 gap-1 pb-1">
         <Text variant="overline" tone="accent-text">
           {t('subscription.productName')}
         </Text>

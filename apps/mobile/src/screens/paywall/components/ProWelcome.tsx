@@ -1,11 +1,10 @@
-import { Card, Text } from '@repless/ui';
+import { Text } from '@repless/ui';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { ExerciseAnimation } from '@/components/figure/ExerciseAnimation';
-import { ProBenefits } from './ProBenefits';
 
-const FIGURE_SIZE = 200;
+const FIGURE_SIZE = 220;
 
 export function ProWelcome() {
   const { t } = useTranslation();
@@ -22,9 +21,6 @@ export function ProWelcome() {
       <Text tone="muted" className="text-center">
         {t('paywall.welcomeMessage')}
       </Text>
-      <Card className="mt-4 pb-2">
-        <ProBenefits />
-      </Card>
     </View>
   );
 }

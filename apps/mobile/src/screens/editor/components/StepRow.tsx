@@ -1,4 +1,4 @@
-import { Icon, SwipeToDelete, Text, Touchable } from '@repless/ui';
+import { Card, Icon, SwipeToDelete, Text, Touchable } from '@repless/ui';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -55,48 +55,52 @@ export const StepRow = memo(function StepRow({
 
   return (
     <View className="pb-2.5">
-      <View className="overflow-hidden rounded-card border border-border">
-        <SwipeToDelete onDelete={removeStep}>
-          <View className="flex-row bg-surface">
-            <Pressable
-              accessible={false}
-              tabIndex={-1}
-              onPress={editStep}
-              onLongPress={startDrag}
-              className="flex-1 flex-row items-center gap-3 py-2.5 pl-4 active:opacity-60"
-            >
-              {width / fontScale >= MIN_WIDTH_FOR_THUMBNAIL && (
-                <View className="-ml-1.5">
-                  <ExerciseThumbnail exerciseId={exerciseId} size={62} />
-                </View>
-              )}
-              <View
-                testID="workout-step"
-                accessible
-                role="group"
-                aria-label={`${name}, ${timingSummary}`}
-                accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
-                onAccessibilityAction={({ nativeEvent }) =>
-                  actions.find(action => action.name === nativeEvent.actionName)?.run()
-                }
-                className="flex-1 gap-1.5"
+      <Card className="p-px">
+        <View className="overflow-hidden rounded-[22px]">
+          <SwipeToDelete onDelete={removeStep}>
+            <View className="flex-row bg-surface">
+              <Pressable
+                accessible={false}
+                tabIndex={-1}
+                onPress={editStep}
+                onLongPress={startDrag}
+                className="flex-1 flex-row items-center gap-3 py-2.5 pl-4 active:opacity-60"
               >
-                <Text weight={700}>{name}</Text>
-                <TimingPills workSec={workSec} restSec={restSec} />
-              </View>
-            </Pressable>
-            <Touchable
-              label={t('editor.editStep', { name })}
-              onPress={editStep}
-              onLongPress={startDrag}
-              delayLongPress={HANDLE_DRAG_DELAY_MS}
-              className="w-11 items-center justify-center"
-            >
-              <Icon icon={GripVertical} color="muted" />
-            </Touchable>
-          </View>
-        </SwipeToDelete>
-      </View>
+                {width / fontScale >= MIN_WIDTH_FOR_THUMBNAIL && (
+                  <View className="-ml-1.5">
+                    <ExerciseThumbnail exerciseId={exerciseId} size={62} />
+                  </View>
+                )}
+                <View
+                  testID="workout-step"
+                  accessible
+                  role="group"
+                  aria-label={`${name}, ${timingSummary}`}
+                  accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+                  onAccessibilityAction={({ nativeEvent }) =>
+                    actions.find(action => action.name === nativeEvent.actionName)?.run()
+                  }
+                  className="flex-1 gap-1.5"
+                >
+                  <Text weight={700}>{name}</Text>
+                  <TimingPills workSec={workSec} restSec={restSec} />
+                </View>
+              </Pressable>
+              <Touchable
+                label={t('editor.editStep', { name })}
+                onPress={editStep}
+                onLongPress={startDrag}
+                delayLongPress={HANDLE_DRAG_DELAY_MS}
+                className="w-11 items-center justify-center"
+              >
+                <Icon icon={GripVertical} color="muted" />
+              </Touchable>
+            </View>
+          </SwipeToDelete>
+        </View>
+        {/* Covers the swipe action's colour, which shows through the antialiased corners. */}
+        <View className="pointer-events-none absolute inset-0 rounded-[23px] border-2 border-surface" />
+      </Card>
     </View>
   );
 });

@@ -3,7 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const TEST_FILES = ['**/__tests__/**', 'apps/mobile/testing/**', 'e2e/**'];
+const TEST_FILES = ['**/__tests__/**', 'apps/mobile/testing/**', 'e2e/**', 'playwright.config.ts'];
 
 const MISSING_INTL_APIS = [
   'DisplayNames',

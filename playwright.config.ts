@@ -1,8 +1,9 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
-import { MAILBOX_PORT } from './e2e/support/mailbox';
-import { API_PORT, PREVIEW_PORT, SMTP_PORT } from './e2e/support/ports';
+import { getDatabaseUrl } from './e2e/support/databaseUrl';
+import { API_PORT, MAILBOX_PORT, PREVIEW_PORT, SMTP_PORT } from './e2e/support/ports';
+import type { TestOptions } from './e2e/support/test';
 
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -17,17 +18,10 @@ function findChromium(): string {
   return chromiumPath;
 }
 
-/** The end-to-end database is on the server of DATABASE_URL, under a name of its own. */
-function getTestDatabaseUrl(): string {
-  const url = new URL(process.env.DATABASE_URL ?? 'postgresql:///repless');
-  url.pathname = '/repless_e2e_test';
-  return url.href;
-}
-
 /** Set it to the address of a running `npm run dev` to skip the export. */
 const runningAppUrl = process.env.E2E_APP_URL;
 
-export default defineConfig({
+export default defineConfig<TestOptions>({
   outputDir: process.env.E2E_OUTPUT ?? '.artifacts/playwright',
   fullyParallel: true,
   forbidOnly: true,
@@ -54,6 +48,11 @@ export default defineConfig({
       testDir: 'e2e/states',
       use: { locale, viewport: SMALL_PHONE },
     })),
+    ...['de-DE', 'ru-RU'].map(locale => ({
+      name: `large-text-${locale.slice(0, 2)}`,
+      testDir: 'e2e/states',
+      use: { locale, viewport: SMALL_PHONE, fontScale: 2 },
+    })),
   ],
   webServer: runningAppUrl
     ? []
@@ -65,7 +64,7 @@ export default defineConfig({
         { command: 'tsx e2e/support/mailboxServer.ts', port: MAILBOX_PORT },
         {
           command: `poetry -C apps/server run python -m dev --host 127.0.0.1 --port ${API_PORT} --smtp-port ${SMTP_PORT} --reset-database`,
-          env: { DATABASE_URL: getTestDatabaseUrl() },
+          env: { DATABASE_URL: getDatabaseUrl('repless_e2e_test') },
           url: `http://127.0.0.1:${API_PORT}/health`,
           stderr: 'ignore',
         },

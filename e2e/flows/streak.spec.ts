@@ -1,6 +1,7 @@
-import { addDays } from 'date-fns/addDays';
 import { DEFAULT_START_TIME } from '../support/AppDriver';
 import { expect, test } from '../support/test';
+
+const MS_PER_DAY = 24 * 60 * 60 * 1000;
 
 test.describe('with motion', () => {
   test.use({ contextOptions: { reducedMotion: 'no-preference' } });
@@ -34,7 +35,7 @@ test('a streak of 3 resets after missed days while the best streak stays', async
 }) => {
   await app.open({ history: 'threeDayStreak' });
   await expect(app.getButton('Streak: 3 days')).toBeVisible();
-  await page.clock.setSystemTime(addDays(DEFAULT_START_TIME, 2));
+  await page.clock.setSystemTime(DEFAULT_START_TIME.getTime() + 2 * MS_PER_DAY);
   await app.relaunch();
   await app.openTab('progress');
   await expect(page.getByLabel('Current streak: 0 days. Best streak: 3 days.')).toBeVisible();

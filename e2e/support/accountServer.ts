@@ -2,15 +2,10 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { resolve } from 'node:path';
 import { createInterface } from 'node:readline';
+import { getDatabaseUrl } from './databaseUrl';
 import { SMTP_PORT } from './ports';
 
 const SERVER_DIRECTORY = resolve(__dirname, '../../apps/server');
-
-function getDatabaseUrl() {
-  const url = new URL(process.env.DATABASE_URL ?? 'postgresql:///repless');
-  url.pathname = '/repless_restart_test';
-  return url.href;
-}
 
 /** Starts an API process with a database of its own. Without `port`, that database is reset. */
 export async function startApiProcess(port?: string) {
@@ -18,7 +13,7 @@ export async function startApiProcess(port?: string) {
   const portOptions = port ? ['--port', port] : ['--port', '0', '--reset-database'];
   const child = spawn('poetry', ['run', 'python', '-m', 'dev', ...options, ...portOptions], {
     cwd: SERVER_DIRECTORY,
-    env: { ...process.env, DATABASE_URL: getDatabaseUrl() },
+    env: { ...process.env, DATABASE_URL: getDatabaseUrl('repless_restart_test') },
     stdio: ['ignore', 'pipe', 'ignore'],
   });
   const exit = once(child, 'exit');

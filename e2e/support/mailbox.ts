@@ -1,6 +1,4 @@
-import { SMTP_PORT } from './ports';
-
-export const MAILBOX_PORT = SMTP_PORT + 1;
+import { MAILBOX_PORT } from './ports';
 
 export const mailbox = {
   /** The API responds only after the delivery, so the message is there once its request is done. */

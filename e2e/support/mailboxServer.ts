@@ -2,8 +2,7 @@
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
-import { MAILBOX_PORT } from './mailbox';
-import { SMTP_PORT } from './ports';
+import { MAILBOX_PORT, SMTP_PORT } from './ports';
 
 const HOST = '127.0.0.1';
 const messagesByRecipient = new Map<string, string>();

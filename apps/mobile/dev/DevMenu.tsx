@@ -7,7 +7,7 @@ import { SAMPLE_HISTORIES, type SampleHistoryName } from './sampleHistories';
 type DevMenuProps = { controls: DevControls };
 
 /** A tab on the left edge that opens the controls of the stand-ins. */
-export function DevMenu({ controls: { billing, loadHistory } }: DevMenuProps) {
+export function DevMenu({ controls: { billing, loadHistory, setReadOnly } }: DevMenuProps) {
   const [isOpen, setIsOpen] = useState(false);
 
   function renderAction(title: string, action: () => unknown) {
@@ -36,6 +36,9 @@ export function DevMenu({ controls: { billing, loadHistory } }: DevMenuProps) {
           {(Object.keys(SAMPLE_HISTORIES) as SampleHistoryName[]).map(name =>
             renderAction(name, () => loadHistory(name)),
           )}
+          <Text>Database</Text>
+          {renderAction('fail writes', () => setReadOnly(true))}
+          {renderAction('allow writes', () => setReadOnly(false))}
           <Text>Fake store, now set to {billing.getMode()}</Text>
           {FAKE_BILLING_MODES.map(mode => renderAction(mode, () => billing.setMode(mode)))}
           <Text>Subscription</Text>

@@ -8,6 +8,8 @@ export type DevControls = {
   billing: FakeBilling;
   /** Replaces all local data and restarts the app. */
   loadHistory: (name: SampleHistoryName) => Promise<void>;
+  /** Makes every write fail, as on a full disk. */
+  setReadOnly: (isReadOnly: boolean) => Promise<void>;
 };
 
 declare global {
@@ -22,6 +24,10 @@ export function createDevControls(services: DevServices, restartApp: () => void)
       await services.tokenStorage.deleteToken();
       loadSampleHistory(database, name, services.randomSource.createId);
       restartApp();
+    },
+    setReadOnly: async isReadOnly => {
+      const client = await services.openDatabase();
+      client.prepareSync(`PRAGMA query_only = ${isReadOnly}`).executeSync([]);
     },
   };
 }

@@ -4,7 +4,7 @@ import type { Database } from '@/data/local/database';
 import { getLocalDate } from '@/domain/history/localDate';
 import type { Checkpoint } from '@/domain/history/session';
 
-export function createCheckpoint(startedAt: number, activeSec: number): Checkpoint {
+function createCheckpoint(startedAt: number, activeSec: number): Checkpoint {
   return {
     id: randomUUID(),
     kind: 'beginner',

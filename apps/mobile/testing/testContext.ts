@@ -6,7 +6,7 @@ import { useWorkoutStore } from '@/stores/workoutStore';
 import { loadSampleHistory, type SampleHistoryName } from '../dev/sampleHistories';
 import { createTestServices, type TestServiceOptions } from './testServices';
 
-export const TICK_INTERVAL_MS = 100;
+const TICK_INTERVAL_MS = 100;
 
 export type TestContextOptions = Omit<TestServiceOptions, 'isSubscribed'> & {
   /** `null` leaves the database empty, as before onboarding. */

@@ -34,7 +34,7 @@ export function setInterfaceLanguage(language: Language): void {
   void i18n.changeLanguage(language);
 }
 
-export function getInterfaceLanguage(): Language {
+function getInterfaceLanguage(): Language {
   return matchLanguage([i18n.language]);
 }
 

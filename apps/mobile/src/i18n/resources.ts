@@ -1,5 +1,5 @@
 import type { Language } from './languages';
-import { englishUi } from './locales/en/ui';
+import type englishUi from './locales/en/ui.json';
 import type englishVoice from './locales/en/voice.json';
 
 export type InterfaceTexts = typeof englishUi;
@@ -11,47 +11,47 @@ type Loaders = Record<'ui' | 'exercises' | 'voice', () => unknown>;
 /** Metro evaluates a module on its first `require`, so only the files in use are parsed. */
 const LOADERS: Record<Language, Loaders> = {
   en: {
-    ui: () => englishUi,
+    ui: (): unknown => require('./locales/en/ui.json'),
     exercises: (): unknown => require('./locales/en/exercises.json'),
     voice: (): unknown => require('./locales/en/voice.json'),
   },
   de: {
-    ui: () => englishUi,
+    ui: (): unknown => require('./locales/de/ui.json'),
     exercises: (): unknown => require('./locales/de/exercises.json'),
     voice: (): unknown => require('./locales/de/voice.json'),
   },
   ja: {
-    ui: () => englishUi,
+    ui: (): unknown => require('./locales/ja/ui.json'),
     exercises: (): unknown => require('./locales/ja/exercises.json'),
     voice: (): unknown => require('./locales/ja/voice.json'),
   },
   es: {
-    ui: () => englishUi,
+    ui: (): unknown => require('./locales/es/ui.json'),
     exercises: (): unknown => require('./locales/es/exercises.json'),
     voice: (): unknown => require('./locales/es/voice.json'),
   },
   'pt-PT': {
-    ui: () => englishUi,
+    ui: (): unknown => require('./locales/pt-PT/ui.json'),
     exercises: (): unknown => require('./locales/pt-PT/exercises.json'),
     voice: (): unknown => require('./locales/pt-PT/voice.json'),
   },
   fr: {
-    ui: () => englishUi,
+    ui: (): unknown => require('./locales/fr/ui.json'),
     exercises: (): unknown => require('./locales/fr/exercises.json'),
     voice: (): unknown => require('./locales/fr/voice.json'),
   },
   'pt-BR': {
-    ui: () => englishUi,
+    ui: (): unknown => require('./locales/pt-BR/ui.json'),
     exercises: (): unknown => require('./locales/pt-BR/exercises.json'),
     voice: (): unknown => require('./locales/pt-BR/voice.json'),
   },
   nl: {
-    ui: () => englishUi,
+    ui: (): unknown => require('./locales/nl/ui.json'),
     exercises: (): unknown => require('./locales/nl/exercises.json'),
     voice: (): unknown => require('./locales/nl/voice.json'),
   },
   ru: {
-    ui: () => englishUi,
+    ui: (): unknown => require('./locales/ru/ui.json'),
     exercises: (): unknown => require('./locales/ru/exercises.json'),
     voice: (): unknown => require('./locales/ru/voice.json'),
   },

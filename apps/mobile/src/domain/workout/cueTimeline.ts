@@ -2,7 +2,7 @@ import { getEndMs } from './timing';
 import type { Cue, VoiceSettings } from './types';
 
 /** Silence after each cue, which absorbs the tick interval and the playback latency. */
-export const CUE_GAP_MS = 150;
+const CUE_GAP_MS = 150;
 
 /** Holds non-overlapping cues between `fromMs` and `untilMs`. The cue that is added first wins. */
 export class CueTimeline {

@@ -1,6 +1,6 @@
 import { useColor } from '@repless/ui';
 import { useState } from 'react';
-import { Easing, View, type LayoutChangeEvent } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { AnimatedCircularProgress } from 'react-native-circular-progress';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ExerciseAnimation } from '@/components/figure/ExerciseAnimation';
@@ -13,6 +13,7 @@ const FIGURE_INSET = 2 * RING_WIDTH + 12;
 const RING_COLORS = { work: 'accent', recovery: 'rest', paused: 'outline' } as const;
 /** The ring glides to each new value over one tick. */
 const GLIDE_DURATION_MS = 100;
+const easeLinearly = (progress: number): number => progress;
 
 /** The ring and the figure inside it, as large as the space that the text leaves. */
 export function CountdownRing() {
@@ -81,7 +82,7 @@ function Ring({ size }: SizeProps) {
       prefill={remainingPercent}
       fill={remainingPercent}
       duration={isMotionReduced ? 1 : GLIDE_DURATION_MS}
-      easing={Easing.linear}
+      easing={easeLinearly}
       rotation={0}
       lineCap="round"
       tintColor={ringColor}

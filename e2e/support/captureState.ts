@@ -39,6 +39,13 @@ function listBrokenWords(page: Page) {
     const brokenWords: string[] = [];
     while (walker.nextNode()) {
       const node = walker.currentNode;
+      const { parentElement } = node;
+      const isVisible = parentElement?.checkVisibility({
+        visibilityProperty: true,
+        opacityProperty: true,
+      });
+      // Inactive tabs and the screens below the current one are hidden from screen readers.
+      if (!isVisible || parentElement?.parentElement?.closest('[aria-hidden=true]')) continue;
       for (const { 0: word, index } of (node.textContent ?? '').matchAll(
         /[\p{sc=Latin}\p{sc=Cyrillic}]{2,}/gu,
       )) {

@@ -13,6 +13,7 @@ export { useToast } from './feedback/useToast';
 export { NavigationHeader, ScreenTitle, SectionHeader } from './layout/headers';
 export { Screen } from './layout/Screen';
 export { Sheet } from './layout/Sheet';
+export { useFitsRowImage, useFitsWidth, useIsWindowShort } from './layout/useWindowSize';
 export { ListGroup } from './lists/ListGroup';
 export { ListItemFrame } from './lists/ListItemFrame';
 export { ListRow } from './lists/ListRow';

@@ -1,12 +1,9 @@
-import { z } from 'zod';
 import type { Language } from '@/i18n/languages';
 import type { Level } from './exercise';
 import type { Preference } from './preferences';
-import { countCharacters, normalizeLine } from './text';
 import { DEFAULT_TIMING } from './workout/timing';
 import type { Timing } from './workout/types';
 
-export const MAX_FIRST_NAME_LENGTH = 30;
 export const VOICE_SOURCES = ['clips', 'device'] as const;
 /** The volume never reaches 0, so a coach that seems broken is never only muted. */
 export const MIN_VOICE_VOLUME = 0.1;
@@ -50,13 +47,6 @@ export const DEFAULT_SETTINGS = {
   displayName: null,
   countryCode: null,
 } satisfies Partial<Profile>;
-
-/** Parses a typed first name. A blank name is no name. */
-export const firstNameSchema = z
-  .string()
-  .transform(normalizeLine)
-  .refine(name => countCharacters(name) <= MAX_FIRST_NAME_LENGTH)
-  .transform(name => (name === '' ? null : name));
 
 /** Returns the Pro timing that applies. It is stored but ignored while Pro has lapsed. */
 export function getTimingOverride(profile: Profile): {

@@ -17,7 +17,7 @@ export type LocaleFormats = {
   formatWeekdayInitial: (timestampMs: number) => string;
   /** "Monday 11 January" */
   formatFullDate: (timestampMs: number) => string;
-  /** "January 2027" */
+  /** "January 2027", capitalised as a heading in every language. */
   formatMonth: (timestampMs: number) => string;
 };
 
@@ -47,6 +47,7 @@ export function createLocaleFormats({
     month: 'short',
     year: 'numeric',
   });
+  const formatMonthOfYear = createDateFormatter({ month: 'long', year: 'numeric' });
   const hourCycle = uses24HourClock ? 'h23' : 'h12';
 
   return {
@@ -66,6 +67,7 @@ export function createLocaleFormats({
     formatWeekday: createDateFormatter({ weekday: 'long' }),
     formatWeekdayInitial: createDateFormatter({ weekday: 'narrow' }),
     formatFullDate: createDateFormatter({ weekday: 'long', day: 'numeric', month: 'long' }),
-    formatMonth: createDateFormatter({ month: 'long', year: 'numeric' }),
+    formatMonth: timestampMs =>
+      formatMonthOfYear(timestampMs).replace(/^./, letter => letter.toUpperCase()),
   };
 }

@@ -24,26 +24,27 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
+// With Metro's inline requires, `getComponent` evaluates a screen's module when it first opens.
 const MAIN_SCREENS = (
   <>
-    <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'fade' }} />
-    <Stack.Screen name="Library" component={LibraryScreen} />
-    <Stack.Screen name="ExerciseDetail" component={ExerciseDetailScreen} />
-    <Stack.Screen name="ExcludedExercises" component={ExcludedExercisesScreen} />
-    <Stack.Screen name="Achievements" component={AchievementsScreen} />
-    <Stack.Screen name="WorkoutEditor" component={WorkoutEditorScreen} />
+    <Stack.Screen name="Tabs" getComponent={() => TabNavigator} options={{ animation: 'fade' }} />
+    <Stack.Screen name="Library" getComponent={() => LibraryScreen} />
+    <Stack.Screen name="ExerciseDetail" getComponent={() => ExerciseDetailScreen} />
+    <Stack.Screen name="ExcludedExercises" getComponent={() => ExcludedExercisesScreen} />
+    <Stack.Screen name="Achievements" getComponent={() => AchievementsScreen} />
+    <Stack.Screen name="WorkoutEditor" getComponent={() => WorkoutEditorScreen} />
     <Stack.Screen
       name="Paywall"
-      component={PaywallScreen}
+      getComponent={() => PaywallScreen}
       options={{ animation: 'slide_from_bottom' }}
     />
-    <Stack.Screen name="SignIn" component={SignInScreen} />
-    <Stack.Screen name="LeaderboardProfile" component={LeaderboardProfileScreen} />
-    <Stack.Screen name="EditName" component={EditNameScreen} />
-    <Stack.Screen name="EditTiming" component={EditTimingScreen} />
-    <Stack.Screen name="About" component={AboutScreen} />
-    <Stack.Screen name="Credits" component={CreditsScreen} />
-    <Stack.Screen name="Legal" component={LegalScreen} />
+    <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+    <Stack.Screen name="LeaderboardProfile" getComponent={() => LeaderboardProfileScreen} />
+    <Stack.Screen name="EditName" getComponent={() => EditNameScreen} />
+    <Stack.Screen name="EditTiming" getComponent={() => EditTimingScreen} />
+    <Stack.Screen name="About" getComponent={() => AboutScreen} />
+    <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
+    <Stack.Screen name="Legal" getComponent={() => LegalScreen} />
   </>
 );
 
@@ -58,11 +59,13 @@ export function RootNavigator() {
   function renderScreens() {
     const options = { animation: 'fade' } as const;
     if (!hasProfile)
-      return <Stack.Screen name="Onboarding" component={OnboardingScreen} options={options} />;
+      return (
+        <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} options={options} />
+      );
     if (isWorkoutRunning)
-      return <Stack.Screen name="Player" component={PlayerScreen} options={options} />;
+      return <Stack.Screen name="Player" getComponent={() => PlayerScreen} options={options} />;
     if (hasOutcome)
-      return <Stack.Screen name="Summary" component={SummaryScreen} options={options} />;
+      return <Stack.Screen name="Summary" getComponent={() => SummaryScreen} options={options} />;
     return MAIN_SCREENS;
   }
 

@@ -11,10 +11,10 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function TabNavigator() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
-      <Tab.Screen name="Train" component={TrainScreen} />
-      <Tab.Screen name="Progress" component={ProgressScreen} />
-      <Tab.Screen name="Leaderboard" component={LeaderboardScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Train" getComponent={() => TrainScreen} />
+      <Tab.Screen name="Progress" getComponent={() => ProgressScreen} />
+      <Tab.Screen name="Leaderboard" getComponent={() => LeaderboardScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }

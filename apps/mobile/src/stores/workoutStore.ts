@@ -10,6 +10,9 @@ export type PauseReason = 'user' | 'interruption' | 'suspension';
 /** What the Player shows. Components select single fields, so that a tick re-renders few of them. */
 export type WorkoutSnapshot = {
   title: string;
+  /** The 1-based round of a custom workout, and `null` in any other. */
+  round: number | null;
+  roundCount: number;
   phase: Phase;
   nextExercise: Exercise | null;
   activeMs: number;

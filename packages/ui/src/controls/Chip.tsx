@@ -31,7 +31,7 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
-      className="min-h-11 justify-center"
+      className="min-h-11 max-w-full justify-center"
     >
       <View
         className={cn(
@@ -40,7 +40,7 @@ export function Chip({
         )}
       >
         {!isLabelHidden && (
-          <Text variant="caption" weight={600} tone={tone}>
+          <Text variant="caption" weight={600} tone={tone} className="shrink">
             {label}
           </Text>
         )}

@@ -16,7 +16,7 @@ export function Notice({ icon, message, isError = false }: NoticeProps) {
       <View>
         <Icon icon={icon} size={18} color={isError ? 'danger' : 'muted'} />
       </View>
-      <Text variant="caption" className="flex-1">
+      <Text variant="caption" className="min-w-0 flex-1">
         {message}
       </Text>
     </View>

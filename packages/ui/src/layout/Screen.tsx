@@ -33,6 +33,7 @@ export function Screen({
         {header && <View className="gap-3 px-5 pb-3">{header}</View>}
         {isScrollable ? (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="grow gap-3 px-5"
             contentContainerStyle={{ paddingBottom: footer ? TOP_SPACING : bottomPadding }}

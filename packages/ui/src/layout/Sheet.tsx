@@ -40,6 +40,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           </View>
           <ScrollView
             ref={scrollRef}
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             style={{ maxHeight: height * MAX_CONTENT_HEIGHT_RATIO }}
             contentContainerClassName="gap-3 px-5 pb-5"

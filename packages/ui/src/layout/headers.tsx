@@ -4,15 +4,23 @@ import { View } from 'react-native';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../primitives/Text';
 import { useUiSettings } from '../theme/settings';
+import { useFitsWidth } from './useWindowSize';
+
+const MIN_WIDTH_FOR_LARGE_TITLE = 350;
 
 type ScreenTitleProps = { title: string; subtitle?: string; trailing?: ReactNode };
 
 /** The large title of a tab. */
 export function ScreenTitle({ title, subtitle, trailing }: ScreenTitleProps) {
+  const fitsLargeTitle = useFitsWidth(MIN_WIDTH_FOR_LARGE_TITLE);
   return (
     <View>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text role="heading" variant="screenTitle" className="max-w-full">
+      <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text
+          role="heading"
+          variant={fitsLargeTitle ? 'screenTitle' : 'headline'}
+          className="max-w-full"
+        >
           {title}
         </Text>
         {trailing}

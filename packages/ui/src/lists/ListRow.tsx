@@ -1,4 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useFitsRowImage } from '../layout/useWindowSize';
 import { Icon } from '../primitives/Icon';
 import { Touchable } from '../primitives/Touchable';
 import { RowContent, getRowLabel, type RowContentProps } from './RowContent';
@@ -17,6 +18,7 @@ export function ListRow({
   hasChevron = true,
   ...content
 }: ListRowProps) {
+  const fitsChevron = useFitsRowImage();
   if (!onPress) return <RowContent {...content} />;
   return (
     <Touchable label={accessibilityLabel ?? getRowLabel(content)} onPress={() => onPress()}>
@@ -25,7 +27,7 @@ export function ListRow({
         trailing={
           <>
             {content.trailing}
-            {hasChevron && <Icon icon={ChevronRight} size={18} color="muted" />}
+            {hasChevron && fitsChevron && <Icon icon={ChevronRight} size={18} color="muted" />}
           </>
         }
       />

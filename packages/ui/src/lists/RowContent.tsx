@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFitsRowImage } from '../layout/useWindowSize';
 import { IconTile } from '../primitives/IconTile';
 import { Text } from '../primitives/Text';
 
@@ -31,9 +32,11 @@ export function RowContent({
   isDestructive,
   isEmphasized,
 }: RowContentProps) {
+  const fitsImage = useFitsRowImage();
+  const image = icon ? <IconTile icon={icon} isDestructive={isDestructive} /> : leading;
   return (
     <View className="min-h-14 flex-row items-center gap-3 px-4 py-2.5">
-      {icon ? <IconTile icon={icon} isDestructive={isDestructive} /> : leading}
+      {fitsImage && image}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text

@@ -12,7 +12,7 @@ export function Tag({ label, variant = 'neutral' }: TagProps) {
       </Text>
     </View>
   ) : (
-    <View className="rounded-full bg-surface px-3.5 py-2">
+    <View className="max-w-full rounded-full bg-surface px-3.5 py-2">
       <Text variant="caption" weight={600}>
         {label}
       </Text>

@@ -1,6 +1,8 @@
+import { use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { tv, type VariantProps } from 'tailwind-variants';
 import { useFontStyle, type FontWeight } from '../theme/fonts';
+import { MaxTextScaleContext } from '../theme/textScale';
 
 const getTextClassName = tv({
   variants: {
@@ -34,8 +36,8 @@ const VARIANT_FONTS: Record<TextVariants['variant'], { weight: FontWeight; maxSc
   countdown: { weight: 800, maxScale: 1 },
   screenTitle: { weight: 800, maxScale: 1.2 },
   headline: { weight: 800, maxScale: 1.3 },
-  title: { weight: 700, maxScale: 1.5 },
-  heading: { weight: 700, maxScale: 1.8 },
+  title: { weight: 700, maxScale: 1.35 },
+  heading: { weight: 700, maxScale: 1.6 },
   body: { weight: 500, maxScale: 2 },
   caption: { weight: 500, maxScale: 2 },
   overline: { weight: 700, maxScale: 2 },
@@ -58,9 +60,10 @@ export function Text({
   ...props
 }: TextProps) {
   const fontStyle = useFontStyle(weight);
+  const maxScale = Math.min(VARIANT_FONTS[variant].maxScale, use(MaxTextScaleContext));
   return (
     <NativeText
-      maxFontSizeMultiplier={VARIANT_FONTS[variant].maxScale}
+      maxFontSizeMultiplier={maxScale}
       className={getTextClassName({ variant, tone, className })}
       style={[fontStyle, isTabular && { fontVariant: ['tabular-nums'] }, style]}
       {...props}

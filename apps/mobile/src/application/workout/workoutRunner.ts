@@ -196,10 +196,13 @@ export class WorkoutRunner implements WorkoutControls {
   }
 
   private publishSnapshot(): void {
-    const { phase, nextExercise, activeMs, totalMs } = this.state;
+    const { title, plan } = this.setup;
+    const { round, phase, nextExercise, activeMs, totalMs } = this.state;
     useWorkoutStore.setState({
       snapshot: {
-        title: this.setup.title,
+        title,
+        round,
+        roundCount: plan.type === 'custom' ? plan.rounds : 1,
         phase,
         nextExercise,
         activeMs,

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { ExercisePoster } from '../figure/ExercisePoster';
 
-const TILE_PADDING = 2;
+const TILE_PADDING = 4;
 
 type ExerciseThumbnailProps = { exerciseId: string; size?: number };
 

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { TextField } from '@repless/ui';
+import { TextField, useFitsWidth } from '@repless/ui';
 import { Controller, useForm, type Control, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { createSchemaResolver } from '@/components/forms/schemaResolver';
 import {
   TIMING_FIELDS,
   TIMING_LIMITS,
@@ -16,7 +16,7 @@ export function useTimingForm({
   restSec,
 }: Timing): UseFormReturn<TimingInput, unknown, Timing> {
   return useForm({
-    resolver: zodResolver(timingInputSchema),
+    resolver: createSchemaResolver(timingInputSchema),
     defaultValues: { workSec: String(workSec), restSec: String(restSec) },
     // Typing "45" passes through "4", which must not show an error.
     mode: 'onTouched',
@@ -27,8 +27,9 @@ type TimingFieldsProps = { control: Control<TimingInput, unknown, Timing>; onSub
 
 export function TimingFields({ control, onSubmit }: TimingFieldsProps) {
   const { t } = useTranslation();
+  const fitsTwoColumns = useFitsWidth(MIN_WIDTH_FOR_TWO_COLUMNS);
   return (
-    <View className="flex-row gap-3">
+    <View className={fitsTwoColumns ? 'flex-row gap-3' : 'gap-3'}>
       {TIMING_FIELDS.map(name => (
         <Controller
           key={name}
@@ -48,7 +49,7 @@ export function TimingFields({ control, onSubmit }: TimingFieldsProps) {
                 onSubmitEditing={onSubmit}
                 inputMode="numeric"
                 selectTextOnFocus
-                containerClassName="min-w-0 flex-1"
+                containerClassName={fitsTwoColumns ? 'min-w-0 flex-1' : undefined}
               />
             );
           }}

@@ -2,7 +2,7 @@ import { TextField } from '@repless/ui';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { MAX_FIRST_NAME_LENGTH, firstNameSchema } from '@/domain/profile';
+import { MAX_FIRST_NAME_LENGTH, firstNameSchema } from '@/domain/firstName';
 
 export const nameFormSchema = z.object({ firstName: firstNameSchema });
 

@@ -1,5 +1,6 @@
 import { SAMPLE_PROFILE } from '../../../dev/sampleHistories';
-import { firstNameSchema, getTiming } from '../profile';
+import { firstNameSchema } from '../firstName';
+import { getTiming } from '../profile';
 
 describe('firstNameSchema', () => {
   it.each([

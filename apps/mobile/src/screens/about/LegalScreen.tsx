@@ -27,7 +27,7 @@ export function LegalScreen({ navigation, route }: RootScreenProps<'Legal'>) {
       }
     >
       {SECTION_KEYS[document].map(sectionKey => (
-        <Card key={sectionKey} accessible tabIndex={0} className="gap-1">
+        <Card key={sectionKey} className="gap-1">
           <Text role="heading" variant="heading">
             {t(`legal.${sectionKey}.title`)}
           </Text>

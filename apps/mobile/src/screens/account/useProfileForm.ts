@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { updatePublicProfile } from '@/application/account/account';
+import { createSchemaResolver } from '@/components/forms/schemaResolver';
 import { hasErrorCode } from '@/data/api/apiError';
 import { DISPLAY_NAME_LENGTH, displayNameSchema } from '@/domain/account/inputs';
 import { useAccountRequest } from '@/hooks/account/useAccountRequest';
@@ -39,7 +39,7 @@ export function useProfileForm(): ProfileForm {
   const request = useAccountRequest(updatePublicProfile);
   const invalidateLeaderboard = useInvalidateLeaderboard();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createSchemaResolver(formSchema),
     defaultValues: useDefaultValues(),
   });
   const name = useController({ control, name: 'displayName' });

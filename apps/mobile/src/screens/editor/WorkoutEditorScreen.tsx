@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { Screen } from '@repless/ui';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -10,6 +9,7 @@ import {
   saveCustomWorkout,
 } from '@/application/pro/customWorkouts';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
+import { createSchemaResolver } from '@/components/forms/schemaResolver';
 import {
   STEP_COUNT_LIMITS,
   workoutFormSchema,
@@ -38,7 +38,7 @@ export function WorkoutEditorScreen({ navigation, route }: RootScreenProps<'Work
   const isNew = route.params === undefined;
   const { id, ...defaultValues } = useInitialWorkout(route.params?.workoutId);
   const form = useForm<WorkoutFormValues>({
-    resolver: zodResolver(workoutFormSchema),
+    resolver: createSchemaResolver(workoutFormSchema),
     defaultValues,
   });
   const { isDirty, isSubmitted } = form.formState;

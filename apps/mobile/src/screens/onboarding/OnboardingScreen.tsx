@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { HeroCard, Notice } from '@repless/ui';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { useState } from 'react';
@@ -7,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { completeOnboarding, type OnboardingAnswers } from '@/application/profile/profile';
 import { ExerciseAnimation } from '@/components/figure/ExerciseAnimation';
+import { createSchemaResolver } from '@/components/forms/schemaResolver';
 import { FirstNameField, nameFormSchema } from '@/components/profile/FirstNameField';
 import { LanguageOptions } from '@/components/profile/LanguageOptions';
 import { LevelOptions } from '@/components/profile/LevelOptions';
@@ -30,7 +30,7 @@ export function OnboardingScreen() {
     level: 'beginner',
   });
   const nameForm = useForm({
-    resolver: zodResolver(nameFormSchema),
+    resolver: createSchemaResolver(nameFormSchema),
     defaultValues: { firstName: '' },
     mode: 'onChange',
   });

@@ -29,7 +29,7 @@ export function AchievementsScreen({ navigation }: RootScreenProps<'Achievements
                 total: achievements.length,
               })}
             />
-            <Card tabIndex={0} className="p-0">
+            <Card className="p-0">
               <AchievementGrid achievements={achievements} />
             </Card>
           </Fragment>

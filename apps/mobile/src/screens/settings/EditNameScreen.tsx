@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { Button, NavigationHeader, Screen, Text } from '@repless/ui';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { updateSettings } from '@/application/profile/profile';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
+import { createSchemaResolver } from '@/components/forms/schemaResolver';
 import { FirstNameField, nameFormSchema } from '@/components/profile/FirstNameField';
 import { useOperation } from '@/hooks/app/useOperation';
 import { useProfile } from '@/hooks/profile/useProfile';
@@ -16,7 +16,7 @@ export function EditNameScreen({ navigation }: RootScreenProps<'EditName'>) {
   const { firstName } = useProfile();
   const [isSaved, setIsSaved] = useState(false);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(nameFormSchema),
+    resolver: createSchemaResolver(nameFormSchema),
     defaultValues: { firstName: firstName ?? '' },
     mode: 'onChange',
   });

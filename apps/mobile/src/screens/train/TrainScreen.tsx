@@ -39,7 +39,6 @@ export function TrainScreen() {
       <DurationPicker onOpenPreferences={() => setPreferencesSheet({})} />
       <ActivePreferences />
       <GeneratedWorkoutCards onPlay={playWorkout} />
-      <MyWorkouts />
       <ListGroup>
         <ListRow
           icon={BookOpen}
@@ -48,6 +47,7 @@ export function TrainScreen() {
           onPress={() => navigation.navigate('Library')}
         />
       </ListGroup>
+      <MyWorkouts />
       {preferencesSheet && (
         <PreferencesSheet {...preferencesSheet} onClose={() => setPreferencesSheet(null)} />
       )}

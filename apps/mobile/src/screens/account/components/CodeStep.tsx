@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { Button, NavigationHeader, Screen, Text, TextField } from '@repless/ui';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { signIn } from '@/application/account/account';
+import { createSchemaResolver } from '@/components/forms/schemaResolver';
 import { hasErrorCode } from '@/data/api/apiError';
 import { CODE_LENGTH, codeSchema, normalizeCode } from '@/domain/account/inputs';
 import { useAccountRequest } from '@/hooks/account/useAccountRequest';
@@ -23,7 +23,7 @@ type CodeStepProps = {
 export function CodeStep({ email, onSignedIn, onBack }: CodeStepProps) {
   const { t } = useTranslation();
   const request = useAccountRequest(signIn);
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { code: '' } });
+  const form = useForm({ resolver: createSchemaResolver(formSchema), defaultValues: { code: '' } });
   const { field, fieldState } = useController({ control: form.control, name: 'code' });
   const isRejected = hasErrorCode(request.error, 'invalid_code');
   const rejectionMessage = isRejected ? t('signIn.codeInvalid') : undefined;

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { Button, NavigationHeader, Screen, Text, TextField } from '@repless/ui';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { requestSignInCode } from '@/application/account/account';
+import { createSchemaResolver } from '@/components/forms/schemaResolver';
 import { hasErrorCode } from '@/data/api/apiError';
 import { emailSchema } from '@/domain/account/inputs';
 import { useAccountRequest } from '@/hooks/account/useAccountRequest';
@@ -23,7 +23,7 @@ export function EmailStep({ defaultEmail, onCodeSent, onBack }: EmailStepProps) 
   const navigation = useNavigation();
   const request = useAccountRequest(requestSignInCode);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createSchemaResolver(formSchema),
     defaultValues: { email: defaultEmail },
   });
   const { field, fieldState } = useController({ control, name: 'email' });

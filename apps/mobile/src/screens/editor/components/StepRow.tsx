@@ -1,8 +1,8 @@
-import { Card, Icon, SwipeToDelete, Text, Touchable } from '@repless/ui';
+import { Card, Icon, SwipeToDelete, Text, Touchable, useFitsWidth } from '@repless/ui';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View, useWindowDimensions } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { ExerciseThumbnail } from '@/components/library/ExerciseThumbnail';
 import type { CustomStep } from '@/domain/customWorkout';
@@ -33,7 +33,7 @@ export const StepRow = memo(function StepRow({
   onRemove,
 }: StepRowProps) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const fitsThumbnail = useFitsWidth(MIN_WIDTH_FOR_THUMBNAIL);
   const startDrag = useReorderableDrag();
   const { name } = useExerciseTexts()[exerciseId];
   const timingSummary = t('timing.summary', {
@@ -66,7 +66,7 @@ export const StepRow = memo(function StepRow({
                 onLongPress={startDrag}
                 className="flex-1 flex-row items-center gap-3 py-2.5 pl-4 active:opacity-60"
               >
-                {width / fontScale >= MIN_WIDTH_FOR_THUMBNAIL && (
+                {fitsThumbnail && (
                   <View className="-ml-1.5">
                     <ExerciseThumbnail exerciseId={exerciseId} size={62} />
                   </View>

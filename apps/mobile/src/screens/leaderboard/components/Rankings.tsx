@@ -1,6 +1,6 @@
-import { ListItemFrame, Screen, useColor } from '@repless/ui';
+import { ListItemFrame, Screen, useColor, useFitsWidth } from '@repless/ui';
 import { useState, type ReactElement } from 'react';
-import { FlatList, RefreshControl, View, useWindowDimensions } from 'react-native';
+import { FlatList, RefreshControl, View } from 'react-native';
 import type { LeaderboardPeriod } from '@/data/api/generated';
 import { useLeaderboard } from '@/hooks/account/useLeaderboard';
 import { EntryRow } from './EntryRow';
@@ -17,11 +17,11 @@ export function Rankings() {
   const [period, setPeriod] = useState<LeaderboardPeriod>('weekly');
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { leaderboard, error, refresh } = useLeaderboard(period);
-  const { width, fontScale } = useWindowDimensions();
+  const fitsPodium = useFitsWidth(MIN_PODIUM_WIDTH);
   const accentColor = useColor('accent');
 
   const entries = leaderboard?.entries ?? [];
-  const hasPodium = entries.length >= PODIUM_SIZE && width / fontScale >= MIN_PODIUM_WIDTH;
+  const hasPodium = entries.length >= PODIUM_SIZE && fitsPodium;
   const rows = hasPodium ? entries.slice(PODIUM_SIZE) : entries;
 
   function pullToRefresh(): void {

@@ -1,4 +1,5 @@
-import { Button, Screen, Text } from '@repless/ui';
+import { Button, IconButton, Screen, Text } from '@repless/ui';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -40,18 +41,11 @@ export function OnboardingStep({
         </View>
       }
       footer={
-        <View className="flex-row flex-wrap-reverse gap-2">
-          {onBack && (
-            <Button
-              label={t('common.back')}
-              variant="secondary"
-              className="grow"
-              onPress={onBack}
-            />
-          )}
+        <View className="flex-row items-center gap-2">
+          {onBack && <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />}
           <Button
             label={continueLabel ?? t('common.continue')}
-            className="max-w-full grow-4"
+            className="flex-1 px-3"
             onPress={onContinue}
           />
         </View>

@@ -1,6 +1,6 @@
-import { Text } from '@repless/ui';
+import { Text, useFitsWidth } from '@repless/ui';
 import { useTranslation } from 'react-i18next';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { ExercisePoster } from '@/components/figure/ExercisePoster';
 
 const FIGURE_SIZE = 160;
@@ -9,7 +9,7 @@ const MIN_WIDTH_FOR_FIGURE = 360;
 
 export function PaywallHero() {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const fitsFigure = useFitsWidth(MIN_WIDTH_FOR_FIGURE);
   return (
     <View className="flex-row items-center">
       <View className="flex-1 gap-1 pb-1">
@@ -20,9 +20,7 @@ export function PaywallHero() {
           {t('paywall.title')}
         </Text>
       </View>
-      {width / fontScale >= MIN_WIDTH_FOR_FIGURE && (
-        <ExercisePoster exerciseId="side_plank" size={FIGURE_SIZE} />
-      )}
+      {fitsFigure && <ExercisePoster exerciseId="side_plank" size={FIGURE_SIZE} />}
     </View>
   );
 }

@@ -1,20 +1,22 @@
-import { Text } from '@repless/ui';
+import { Text, useFitsWidth, useIsWindowShort } from '@repless/ui';
 import { useTranslation } from 'react-i18next';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { useExerciseTexts } from '@/hooks/exercises/useExerciseTexts';
 import { useWorkoutValue } from '@/hooks/workout/useWorkout';
 import { formatClock, formatSpokenDuration } from '@/i18n/format';
 import { getPhaseMode, getRemainingSec, isPreparingPhase } from '../phaseDisplay';
 
 const LABEL_TONES = { work: 'accent-text', recovery: 'rest', paused: 'muted' } as const;
-const COMPACT_HEIGHT = 700;
+const MAX_LABEL_SCALE = 1.2;
+const MIN_WIDTH_FOR_PREFIX = 300;
 
 export function PhaseReadout() {
   const { t } = useTranslation();
   const exerciseTexts = useExerciseTexts();
   const phase = useWorkoutValue(workout => workout.phase);
   const mode = useWorkoutValue(getPhaseMode);
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const isCompact = useIsWindowShort();
+  const fitsPrefix = useFitsWidth(MIN_WIDTH_FOR_PREFIX);
 
   const phaseLabel = mode === 'paused' ? t('player.paused') : t(`player.phases.${phase.type}`);
   const sideLabel =
@@ -25,6 +27,7 @@ export function PhaseReadout() {
     <View className="items-center">
       <Text
         testID="phase-label"
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
         variant="overline"
         tone={LABEL_TONES[mode]}
         className="text-center text-[14px] leading-[20px]"
@@ -38,7 +41,7 @@ export function PhaseReadout() {
         variant={nameVariant}
         className={isCompact ? 'min-h-[54px] text-center' : 'min-h-16 text-center'}
       >
-        {isPreparing && (
+        {isPreparing && fitsPrefix && (
           <Text variant={nameVariant} tone="muted">
             {t('player.nextUpPrefix')}{' '}
           </Text>

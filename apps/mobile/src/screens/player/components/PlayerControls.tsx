@@ -1,11 +1,11 @@
-import { Button, ConfirmDialog, IconButton } from '@repless/ui';
+import { Button, ConfirmDialog, IconButton, useFitsWidth } from '@repless/ui';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Square from 'lucide-react-native/icons/square';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { useBackHandler } from '@/hooks/app/useBackHandler';
 import { useWorkoutControls, useWorkoutValue } from '@/hooks/workout/useWorkout';
 import { getPhaseMode } from '../phaseDisplay';
@@ -15,7 +15,7 @@ const MIN_WIDTH_FOR_LABEL = 350;
 
 export function PlayerControls() {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const fitsLabel = useFitsWidth(MIN_WIDTH_FOR_LABEL);
   const controls = useWorkoutControls();
   const mode = useWorkoutValue(getPhaseMode);
   const canSkip = useWorkoutValue(workout => workout.canSkip);
@@ -42,7 +42,7 @@ export function PlayerControls() {
         label={isPaused ? t('player.resume') : t('player.pause')}
         icon={isPaused ? Play : Pause}
         isIconFilled
-        isLabelHidden={width / fontScale < MIN_WIDTH_FOR_LABEL}
+        isLabelHidden={!fitsLabel}
         variant={mode === 'recovery' ? 'rest' : 'primary'}
         className="min-h-16 flex-1 px-3"
         onPress={() => (isPaused ? controls?.resume() : controls?.pause())}

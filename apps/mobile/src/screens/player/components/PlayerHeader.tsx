@@ -10,13 +10,17 @@ import { formatClock, formatSpokenDuration } from '@/i18n/format';
 export function PlayerHeader() {
   const { t } = useTranslation();
   const title = useWorkoutValue(workout => workout.title);
+  const round = useWorkoutValue(workout => workout.round);
+  const roundCount = useWorkoutValue(workout => workout.roundCount);
   const [isSoundSheetOpen, setIsSoundSheetOpen] = useState(false);
   return (
     <>
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <Text role="heading" variant="overline" tone="muted" numberOfLines={1}>
-            {title}
+            {roundCount > 1
+              ? `${t('player.round', { round, total: roundCount })} · ${title}`
+              : title}
           </Text>
           <ElapsedTime />
         </View>

@@ -1,4 +1,4 @@
-import { Card, IconButton, Text } from '@repless/ui';
+import { Card, IconButton, Text, useFitsRowImage } from '@repless/ui';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +13,7 @@ const CARD_CLASS_NAME = 'min-h-[76px] flex-row items-center gap-3 px-2.5 py-2';
 export function UpcomingCard() {
   const { t } = useTranslation();
   const exerciseTexts = useExerciseTexts();
+  const fitsThumbnail = useFitsRowImage();
   const controls = useWorkoutControls();
   const isPreparing = useWorkoutValue(workout => isPreparingPhase(workout.phase));
   const nextExercise = useWorkoutValue(workout => workout.nextExercise);
@@ -24,10 +25,11 @@ export function UpcomingCard() {
   if (!nextExercise) return <MessageCard message={t('player.lastExercise')} />;
 
   const { name, cue } = exerciseTexts[nextExercise.id];
+  const hasThumbnail = !isPreparing && fitsThumbnail;
   return (
     <Card className={CARD_CLASS_NAME}>
-      {!isPreparing && <ExerciseThumbnail exerciseId={nextExercise.id} size={56} />}
-      <View className={isPreparing ? 'flex-1 pl-2' : 'flex-1'}>
+      {hasThumbnail && <ExerciseThumbnail exerciseId={nextExercise.id} size={56} />}
+      <View className={hasThumbnail ? 'flex-1' : 'flex-1 pl-2'}>
         <Text variant="overline" tone="muted">
           {isPreparing ? t('library.cue') : t('player.nextUp')}
         </Text>

@@ -1,6 +1,6 @@
-import { Text } from '@repless/ui';
+import { Text, useFitsWidth } from '@repless/ui';
 import { useTranslation } from 'react-i18next';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { AchievementBadge } from '@/components/history/AchievementBadge';
 import { getAchievementName } from '@/components/history/achievementName';
 import { useLocale } from '@/hooks/app/useLocale';
@@ -12,8 +12,8 @@ const MIN_WIDTH_FOR_FOUR_COLUMNS = 350;
 type AchievementGridProps = { achievements: AchievementStatus[] };
 
 export function AchievementGrid({ achievements }: AchievementGridProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const cellClassName = width / fontScale >= MIN_WIDTH_FOR_FOUR_COLUMNS ? 'w-1/4' : 'w-1/2';
+  const fitsFourColumns = useFitsWidth(MIN_WIDTH_FOR_FOUR_COLUMNS);
+  const cellClassName = fitsFourColumns ? 'w-1/4' : 'w-1/2';
   return (
     <View className="flex-row flex-wrap gap-y-4 px-1.5 py-4">
       {achievements.map(achievement => (
@@ -38,9 +38,9 @@ function AchievementCell({ achievement }: AchievementCellProps) {
     : t('achievements.lockedLabel', { name, value, threshold });
 
   return (
-    <View accessible role="img" aria-label={label} className="items-center gap-0.5 px-1">
+    <View accessible role="img" aria-label={label} className="grow items-center gap-0.5 px-1">
       <AchievementBadge type={type} value={threshold} isUnlocked={isUnlocked} size={52} />
-      <Text weight={600} className="mt-1 text-center text-[12px] leading-[15px]">
+      <Text weight={600} className="mt-1 grow text-center text-[12px] leading-[15px]">
         {name}
       </Text>
       <Text tone="muted" className="text-center text-[12px] leading-[15px]">

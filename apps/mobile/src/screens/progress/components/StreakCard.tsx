@@ -36,7 +36,7 @@ export function StreakCard() {
             {t('progress.currentStreak')}
           </Text>
         </View>
-        <View className="items-end">
+        <View className="ml-auto items-end">
           <Text variant="title">{best}</Text>
           <Text variant="caption" tone="muted">
             {t('progress.bestStreak')}

@@ -1,4 +1,4 @@
-import { Text } from '@repless/ui';
+import { Text, useIsWindowShort } from '@repless/ui';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +8,7 @@ import type { SessionSummary } from '@/domain/history/outcome';
 import { useProfile } from '@/hooks/profile/useProfile';
 
 const FLAME_SIZE = 104;
+const COMPACT_FLAME_SIZE = 60;
 
 function getHeadline(
   t: TFunction,
@@ -38,6 +39,7 @@ type StreakHeadlineProps = { summary: SessionSummary; isAnimated: boolean };
 export function StreakHeadline({ summary, isAnimated }: StreakHeadlineProps) {
   const { t } = useTranslation();
   const { firstName } = useProfile();
+  const isCompact = useIsWindowShort();
   const { title, message } = getHeadline(t, summary);
   const isLit =
     summary.streakChange.type !== 'belowMinimum' && summary.streakChange.type !== 'expired';
@@ -48,10 +50,14 @@ export function StreakHeadline({ summary, isAnimated }: StreakHeadlineProps) {
   return (
     <View className="items-center gap-1 pt-4 pb-3">
       <View
-        className={`mb-3 size-48 items-center justify-center rounded-full ${isLit ? 'bg-accent/15' : 'bg-inset'}`}
+        className={`mb-3 rounded-full ${isCompact ? 'p-2' : 'p-3.5'} ${isLit ? 'bg-accent/15' : 'bg-inset'}`}
       >
-        <View className="size-[164px] items-center justify-center rounded-full bg-surface">
-          <FlameBurst size={FLAME_SIZE} isLit={isLit} isAnimated={isAnimated} />
+        <View className={`rounded-full bg-surface ${isCompact ? 'p-4' : 'p-[30px]'}`}>
+          <FlameBurst
+            size={isCompact ? COMPACT_FLAME_SIZE : FLAME_SIZE}
+            isLit={isLit}
+            isAnimated={isAnimated}
+          />
         </View>
       </View>
       <RollUp isAnimated={isAnimated}>

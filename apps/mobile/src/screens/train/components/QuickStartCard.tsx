@@ -1,4 +1,4 @@
-import { Button, HeroCard, Text } from '@repless/ui';
+import { Button, HeroCard, Text, useFitsWidth } from '@repless/ui';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
@@ -6,7 +6,8 @@ import { ExercisePoster } from '@/components/figure/ExercisePoster';
 import type { Streak } from '@/domain/history/streak';
 import { useStreak, useToday } from '@/hooks/history/useStreak';
 
-const FIGURE_SIZE = 136;
+const MAX_FIGURE_SIZE = 136;
+const FIGURE_WIDTH_RATIO = 0.35;
 /** Below this width, in text-sized points, the text needs the whole card. */
 const MIN_WIDTH_FOR_FIGURE = 300;
 
@@ -22,7 +23,8 @@ type QuickStartCardProps = { onPlay: () => void };
 
 export function QuickStartCard({ onPlay }: QuickStartCardProps) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const fitsFigure = useFitsWidth(MIN_WIDTH_FOR_FIGURE);
+  const figureSize = Math.min(MAX_FIGURE_SIZE, useWindowDimensions().width * FIGURE_WIDTH_RATIO);
   const todayStatus = getTodayStatus(useStreak(), useToday());
   return (
     <HeroCard className="flex-row items-center py-3 pr-2">
@@ -37,12 +39,12 @@ export function QuickStartCard({ onPlay }: QuickStartCardProps) {
           icon={Play}
           isIconFilled
           onPress={onPlay}
-          className="mt-2 min-h-12"
+          className="mt-2 min-h-12 px-5"
         />
       </View>
-      {width / fontScale >= MIN_WIDTH_FOR_FIGURE && (
+      {fitsFigure && (
         <View className="-mx-3">
-          <ExercisePoster exerciseId="jumping_jack" size={FIGURE_SIZE} />
+          <ExercisePoster exerciseId="jumping_jack" size={figureSize} />
         </View>
       )}
     </HeroCard>

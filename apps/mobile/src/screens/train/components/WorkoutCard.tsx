@@ -1,10 +1,8 @@
-import { Card, IconButton, Text } from '@repless/ui';
+import { Card, IconButton, Text, useFitsRowImage } from '@repless/ui';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View, useWindowDimensions } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { ExerciseThumbnail } from '@/components/library/ExerciseThumbnail';
-
-const MAX_FONT_SCALE_WITH_THUMBNAIL = 1.3;
 
 type WorkoutCardProps = {
   title: string;
@@ -24,13 +22,11 @@ export function WorkoutCard({
   onPlay,
 }: WorkoutCardProps) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fitsThumbnail = useFitsRowImage();
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={onPlay} className="active:opacity-60">
       <Card className="flex-row items-center gap-3 p-2.5 pr-3.5">
-        {fontScale <= MAX_FONT_SCALE_WITH_THUMBNAIL && (
-          <ExerciseThumbnail exerciseId={exerciseId} size={62} />
-        )}
+        {fitsThumbnail && <ExerciseThumbnail exerciseId={exerciseId} size={62} />}
         <View
           accessible
           role="group"

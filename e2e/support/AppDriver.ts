@@ -48,7 +48,7 @@ export class AppDriver {
     // Against a running dev server, this keeps Fast Refresh from reloading the page.
     await this.page.routeWebSocket(/./, () => {});
     await this.page.goto(
-      `/?${new URLSearchParams({ apiPort: String(API_PORT), speech: 'silent', ...query })}`,
+      `/?${new URLSearchParams({ apiPort: String(API_PORT), speech: 'silent', seed: '1', ...query })}`,
     );
     await this.page.addStyleTag({ content: '[data-testid=dev-menu] { display: none }' });
     await expect(this.getButton(this.t('common.continue'))).toBeVisible({ timeout: 40_000 });

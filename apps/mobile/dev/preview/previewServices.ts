@@ -3,7 +3,7 @@ import type { BackupFiles } from '@/services/backup-files/types';
 import type { Reminders } from '@/services/reminders';
 import type { TokenStorage } from '@/services/tokenStorage';
 import { createConnectivity } from '@/services/connectivity';
-import { createRandomSource } from '@/services/randomSource';
+import { createRandomSource, type RandomSource } from '@/services/randomSource';
 import { createScreenLock } from '@/services/screenLock';
 import { openPreviewDatabase } from './previewDatabase';
 import { createPreviewVoice } from './previewVoice';
@@ -27,6 +27,14 @@ function createPreviewReminders(): Reminders {
     scheduleReminder: reminder => Promise.resolve(console.info('Scheduled reminder', reminder)),
     cancelReminder: () => Promise.resolve(),
   };
+}
+
+/** Add `?seed=<integer>` to the address to generate the same workouts after every page load. */
+function createPreviewRandomSource(): RandomSource {
+  const firstSeed = new URLSearchParams(location.search).get('seed');
+  if (firstSeed === null) return createRandomSource();
+  let nextSeed = Number(firstSeed);
+  return { ...createRandomSource(), createSeed: () => nextSeed++ };
 }
 
 /** Downloads instead of sharing, and picks through a file input. */
@@ -58,7 +66,7 @@ export function createPreviewServices(): Omit<Services, 'httpClient' | 'billing'
     backupFiles: createPreviewBackupFiles(),
     connectivity: createConnectivity(),
     haptics: { playPhaseChange: () => {}, playSuccess: () => {} },
-    randomSource: createRandomSource(),
+    randomSource: createPreviewRandomSource(),
     reminders: createPreviewReminders(),
     screenLock: createScreenLock(),
     tokenStorage: createPreviewTokenStorage(),

@@ -23,6 +23,8 @@ export function useTimingForm({
   });
 }
 
+const MIN_WIDTH_FOR_TWO_COLUMNS = 260;
+
 type TimingFieldsProps = { control: Control<TimingInput, unknown, Timing>; onSubmit: () => void };
 
 export function TimingFields({ control, onSubmit }: TimingFieldsProps) {

@@ -18,7 +18,7 @@ export function createPlan(overrides = {}) {
 export const seedArbitrary = fc.nat();
 
 /** Covers the allowed range, with extra weight on the short phases that are hard to schedule. */
-export const timingArbitrary = fc.record({
+const timingArbitrary = fc.record({
   workSec: fc.oneof(fc.integer(WORK_SEC_LIMITS), fc.constantFrom(10, 11, 15, 30, 45)),
   restSec: fc.oneof(fc.integer(REST_SEC_LIMITS), fc.integer({ min: 0, max: 10 })),
 });

@@ -42,5 +42,6 @@ const createPlatformProject = platform => ({
 
 module.exports = {
   projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };

@@ -2,12 +2,15 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page, type TestInfo } from '@playwright/test';
 
 const MIN_TARGET_SIZE = 44;
-const SETTLE_DELAY_MS = 500;
+const SETTLE_DELAY_MS = 600;
 const CONTROL_SELECTOR =
   'input, [role=button], [role=radio], [role=checkbox], [role=switch], [role=tab]';
 
 async function listAccessibilityViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`));

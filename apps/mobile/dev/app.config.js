@@ -10,4 +10,5 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
+  web: { favicon: '../assets/icon.png' },
 };

@@ -31,7 +31,7 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
-      className="min-h-11 max-w-full justify-center"
+      className="min-h-11 max-w-full justify-center py-[3px]"
     >
       <View
         className={cn(

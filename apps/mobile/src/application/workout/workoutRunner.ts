@@ -10,7 +10,13 @@ import {
   swapNextExercise,
 } from '@/domain/workout/engine';
 import { getElapsedMs, type ClockReading } from '@/domain/workout/tick';
-import type { WorkoutKind, WorkoutPlan, WorkoutState, WorkoutUpdate } from '@/domain/workout/types';
+import type {
+  Cue,
+  WorkoutKind,
+  WorkoutPlan,
+  WorkoutState,
+  WorkoutUpdate,
+} from '@/domain/workout/types';
 import {
   useWorkoutStore,
   type AudioSettings,
@@ -48,6 +54,8 @@ export class WorkoutRunner implements WorkoutControls {
   private pauseReason: PauseReason | null = null;
   private lastReading = readClock();
   private lastCheckpointMs = 0;
+  /** The cues of a phase that was reached by a skip during the pause. */
+  private deferredCues: readonly Cue[] = [];
 
   constructor(
     private readonly context: AppContext,
@@ -83,6 +91,8 @@ export class WorkoutRunner implements WorkoutControls {
     if (this.stage !== 'active' || this.pauseReason === null) return;
     this.lastReading = readClock();
     this.setPauseReason(null);
+    this.coach.enqueueCues(this.deferredCues);
+    this.deferredCues = [];
   }
 
   skip(): void {
@@ -136,7 +146,8 @@ export class WorkoutRunner implements WorkoutControls {
   private applyUpdate({ state, cues }: WorkoutUpdate): void {
     const hasPhaseChanged = state.phase !== this.state.phase;
     this.state = state;
-    this.coach.enqueueCues(cues);
+    if (this.pauseReason === null) this.coach.enqueueCues(cues);
+    else this.deferredCues = cues;
     if (state.isFinished) {
       this.finish();
       // A paused runtime sends no ticks, so the closing lines could never play.

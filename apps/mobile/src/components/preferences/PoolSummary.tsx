@@ -27,7 +27,7 @@ function PoolMeter({ level, poolSize }: PoolMeterProps) {
           {levelName}
         </Text>
       </View>
-      <View className="h-1.5 overflow-hidden rounded-full bg-outline/30">
+      <View className="h-1.5 overflow-hidden rounded-full bg-background">
         <View
           className="h-full rounded-full bg-accent"
           style={{ width: `${(100 * poolSize) / levelSize}%` }}

@@ -1,4 +1,4 @@
-import { IconTile, Slider, SwitchRow, Text } from '@repless/ui';
+import { IconTile, Slider, SwitchRow, Text, useFitsRowImage } from '@repless/ui';
 import Music from 'lucide-react-native/icons/music';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
@@ -12,11 +12,12 @@ type VolumeRowProps = { onSlidingComplete?: (volume: number) => void };
 
 export function VolumeRow({ onSlidingComplete }: VolumeRowProps) {
   const { t } = useTranslation();
+  const fitsIcon = useFitsRowImage();
   const { voiceVolume } = useProfile();
   const updateSettings = useUpdateSettings();
   return (
     <View className="min-h-14 flex-row flex-wrap items-center gap-x-3 px-4 py-1.5">
-      <IconTile icon={Volume2} />
+      {fitsIcon && <IconTile icon={Volume2} />}
       <Text aria-hidden className="shrink">
         {t('voice.volume')}
       </Text>

@@ -19,6 +19,8 @@ export function useReminder(): ReminderState {
   const { reminderTime } = useProfile();
   const runOperation = useOperation();
   const [permission, setPermission] = useState<'granted' | 'undetermined' | 'denied'>();
+  // After a first refusal, Android still reports that the app may ask again.
+  const [wasRefused, setWasRefused] = useState(false);
 
   const refreshPermission = useCallback(
     () => void reminders.getPermission().then(setPermission),
@@ -28,11 +30,12 @@ export function useReminder(): ReminderState {
 
   return {
     time: permission === 'granted' ? reminderTime : null,
-    isBlocked: permission === 'denied',
+    isBlocked: permission === 'denied' || (wasRefused && permission !== 'granted'),
     setTime: time =>
       runOperation(async context => {
         if (time === null) return disableReminder(context);
-        setPermission((await enableReminder(context, time)) ? 'granted' : 'denied');
+        setWasRefused(!(await enableReminder(context, time)));
+        refreshPermission();
       }),
   };
 }

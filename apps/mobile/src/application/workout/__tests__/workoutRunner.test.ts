@@ -141,6 +141,24 @@ describe('the coach in a workout', () => {
     expect(context.workoutRuntime.state.isDucking).toBe(false);
   });
 
+  it('leaves the music alone when the user skips during a pause', async () => {
+    const context = await startTestWorkout('beginner');
+    getControls()?.pause();
+    getControls()?.skip();
+    expect(context.workoutRuntime.state.isDucking).toBe(false);
+  });
+
+  it('names the exercise on resume after a skip during the pause', async () => {
+    const context = await startTestWorkout('beginner');
+    getControls()?.pause();
+    getControls()?.skip();
+    getControls()?.resume();
+    advanceWorkoutSeconds(context, 5);
+    expect(context.clipPlayer.getPlayedKeys()).toContain(
+      `name_${getSnapshot()?.phase.exercise.id}`,
+    );
+  });
+
   it('announces a swapped exercise', async () => {
     const context = await startTestWorkout('beginner');
     getControls()?.swapNextExercise();

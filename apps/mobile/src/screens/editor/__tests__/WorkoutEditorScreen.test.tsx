@@ -29,15 +29,21 @@ async function runStepAction(index: number, actionName: string) {
 }
 
 describe('workout editor', () => {
-  it('moves and removes steps through screen reader actions', async () => {
+  it.each([
+    ['moveUp', ['glute_bridge', 'jumping_jack', 'push_up']],
+    ['delete', ['glute_bridge', 'push_up']],
+  ])('applies the screen reader action %s to a step', async (actionName, expectedIds) => {
     const context = await openEditor();
-    await runStepAction(2, 'moveUp');
-    await runStepAction(0, 'delete');
+    await runStepAction(2, actionName);
     await pressButton('Save');
-    expect(findWorkout(context)?.steps.map(step => step.exerciseId)).toEqual([
-      'jumping_jack',
-      'push_up',
-    ]);
+    expect(findWorkout(context)?.steps.map(step => step.exerciseId)).toEqual(expectedIds);
+  });
+
+  it('shows the round in the Player', async () => {
+    await openEditor(EXERCISE_IDS, 3);
+    await pressButton('Cancel');
+    await pressButton('Play Core');
+    expect(screen.getByText('Round 1 of 3 · Core')).toBeOnTheScreen();
   });
 
   it('updates the total with the rounds', async () => {

@@ -35,7 +35,7 @@ export function OnboardingStep({
           {STEP_NUMBERS.map(number => (
             <View
               key={number}
-              className={`h-1 flex-1 rounded-full ${number <= stepNumber ? 'bg-accent' : 'bg-outline/30'}`}
+              className={`h-1 flex-1 rounded-full ${number <= stepNumber ? 'bg-accent' : 'bg-inset'}`}
             />
           ))}
         </View>

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { getExerciseText } from '@/i18n/i18n';
+import * as resources from '@/i18n/resources';
 import { useWorkoutStore } from '@/stores/workoutStore';
 import { getControl, playSeconds, pressButton, pressControl, renderApp } from '@testing/renderApp';
 import type { TestContextOptions } from '@testing/testContext';
@@ -51,6 +52,13 @@ describe('Player', () => {
   it('counts the phase down', async () => {
     await playWorkout('Beginner', 3);
     expect(screen.getByLabelText('7 seconds left')).toHaveTextContent('0:07');
+  });
+
+  it('does not re-render the exercise text on a tick', async () => {
+    const context = await playWorkout('Beginner', 12);
+    const loadExerciseTexts = jest.spyOn(resources, 'loadExerciseTexts');
+    await playSeconds(context, 2);
+    expect(loadExerciseTexts).not.toHaveBeenCalled();
   });
 
   it('names the next exercise during work', async () => {

@@ -119,6 +119,14 @@ describe('daily reminder', () => {
     expect(reminders.state.scheduled).toBeNull();
   });
 
+  it('keeps the hint when the system would allow asking again', async () => {
+    const { reminders } = await openSettings();
+    reminders.requestPermission.mockResolvedValueOnce(false);
+    await setReminder();
+    await emitAppState('active');
+    expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+  });
+
   it('leads to the system settings after a refusal', async () => {
     const { reminders } = await openSettings();
     reminders.state.willGrant = false;

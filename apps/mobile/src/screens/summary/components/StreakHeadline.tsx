@@ -50,7 +50,7 @@ export function StreakHeadline({ summary, isAnimated }: StreakHeadlineProps) {
   return (
     <View className="items-center gap-1 pt-4 pb-3">
       <View
-        className={`mb-3 rounded-full ${isCompact ? 'p-2' : 'p-3.5'} ${isLit ? 'bg-accent/15' : 'bg-inset'}`}
+        className={`mb-3 rounded-full ${isCompact ? 'p-2' : 'p-3.5'} ${isLit ? 'bg-accent-tint' : 'bg-inset'}`}
       >
         <View className={`rounded-full bg-surface ${isCompact ? 'p-4' : 'p-[30px]'}`}>
           <FlameBurst

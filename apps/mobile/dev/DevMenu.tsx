@@ -34,7 +34,7 @@ export function DevMenu({ controls: { billing, loadHistory, setReadOnly } }: Dev
         <ScrollView contentContainerStyle={styles.menu}>
           <Text>Replace local data with a sample history</Text>
           {(Object.keys(SAMPLE_HISTORIES) as SampleHistoryName[]).map(name =>
-            renderAction(name, () => loadHistory(name)),
+            renderAction(name.replace(/[A-Z]/g, ' $&'), () => loadHistory(name)),
           )}
           <Text>Database</Text>
           {renderAction('fail writes', () => setReadOnly(true))}

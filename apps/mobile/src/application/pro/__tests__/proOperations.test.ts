@@ -7,6 +7,7 @@ import { getProfile } from '@/data/local/profiles';
 import { sessions } from '@/data/local/schema';
 import { getTiming } from '@/domain/profile';
 import { useWorkoutStore } from '@/stores/workoutStore';
+import { startGeneratedWorkout } from '../../workout/startWorkout';
 import {
   createStep,
   getWorkoutDurationSec,
@@ -31,6 +32,17 @@ const createProContext = () => createTestContext({ profile: { isPro: true } });
 async function setSubscribed(context: TestContext, isSubscribed: boolean) {
   context.billing.setSubscribed(isSubscribed);
   await refreshProStatus(context);
+}
+
+/** Plays the running workout for `seconds` and returns the distinct lengths of its work phases. */
+function collectWorkSec(context: TestContext, seconds: number) {
+  const workSecValues = new Set<number>();
+  const unsubscribe = useWorkoutStore.subscribe(({ snapshot }) => {
+    if (snapshot?.phase.type === 'work') workSecValues.add(snapshot.phase.durationMs / 1000);
+  });
+  advanceWorkoutSeconds(context, seconds, 1000);
+  unsubscribe();
+  return [...workSecValues];
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -65,6 +77,19 @@ describe('custom workouts', () => {
     context.sqlite.failInserts('custom_steps');
     expect(() => saveCustomWorkout(context, { ...WORKOUT, name: 'Evening' })).toThrow();
     expect(findCustomWorkout(context.database, WORKOUT.id)).toEqual(WORKOUT);
+  });
+
+  it('plays an edited timing in every round', async () => {
+    const context = await createProContext();
+    saveCustomWorkout(context, WORKOUT);
+    await startCustomWorkout(context, WORKOUT.id);
+    useWorkoutStore.getState().controls?.stop();
+    saveCustomWorkout(context, {
+      ...WORKOUT,
+      steps: WORKOUT.steps.map(step => ({ ...step, workSec: 20 })),
+    });
+    await startCustomWorkout(context, WORKOUT.id);
+    expect(collectWorkSec(context, 300)).toEqual([20]);
   });
 
   it('rejects an unknown exercise', async () => {
@@ -123,6 +148,13 @@ describe('favourites', () => {
 });
 
 describe('default timing', () => {
+  it('applies to a generated workout', async () => {
+    const context = await createProContext();
+    setDefaultTiming(context, TIMING);
+    await startGeneratedWorkout(context, 'infinite');
+    expect(collectWorkSec(context, 300)).toEqual([TIMING.workSec]);
+  });
+
   it("returns to each level's default on reset", async () => {
     const context = await createProContext();
     setDefaultTiming(context, TIMING);

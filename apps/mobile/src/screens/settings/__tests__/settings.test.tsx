@@ -2,6 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { getProfile } from '@/data/local/profiles';
 import { getSessionTotals } from '@/data/local/sessions';
+import { loadInterfaceTexts } from '@/i18n/resources';
+import { setDeviceLocale } from '@testing/deviceLocale';
 import {
   emitAppState,
   flushUpdates,
@@ -109,6 +111,17 @@ describe('daily reminder', () => {
     reminders.state.scheduled = null;
     await emitAppState('active');
     expect(reminders.state.scheduled).toMatchObject({ hour: 18, minute: 5 });
+  });
+
+  it('follows a changed interface language', async () => {
+    const context = await openSettings();
+    await setReminder();
+    await screen.unmount();
+    setDeviceLocale('de-DE');
+    await mountApp(context);
+    expect(context.reminders.state.scheduled?.title).toBe(
+      loadInterfaceTexts('de').reminder.notificationTitle,
+    );
   });
 
   it('cancels a reminder that is turned off', async () => {

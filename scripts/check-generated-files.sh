@@ -1,19 +1,20 @@
 #!/usr/bin/env bash
-# Regenerates the SQLite migrations and the API types, and fails if that changed anything.
+# Fails if the API types differ from openapi.json, or if the SQLite schema lacks a migration.
 set -euo pipefail
-cd "$(dirname "$0")/.."
+cd "$(dirname "$0")/../apps/mobile"
 
-generated_directories=(apps/mobile/src/data/local/migrations apps/mobile/src/data/api/generated)
-snapshot_directory=$(mktemp -d)
-trap 'rm -rf "$snapshot_directory"' EXIT
-cp -R "${generated_directories[@]}" "$snapshot_directory"
+temporary_directory=$(mktemp -d)
+trap 'rm -rf "$temporary_directory"' EXIT
 
-npm run --silent generate-migration -w @repless/mobile >/dev/null
-npm run --silent generate-api -w @repless/mobile >/dev/null
+npm run --silent generate-api -- --output "$temporary_directory/api" >/dev/null
+if ! diff -r "$temporary_directory/api" src/data/api/generated; then
+  echo 'The API types are outdated. Run: npm run generate-api -w @repless/mobile' >&2
+  exit 1
+fi
 
-for directory in "${generated_directories[@]}"; do
-  if ! diff -r "$snapshot_directory/$(basename "$directory")" "$directory"; then
-    echo "$directory was outdated and has been regenerated. Commit it." >&2
-    exit 1
-  fi
-done
+cp -R src/data/local/migrations "$temporary_directory"
+npm run --silent generate-migration >/dev/null
+if ! diff -r "$temporary_directory/migrations" src/data/local/migrations; then
+  echo 'schema.ts had no migration, so one has been generated. Review and commit it.' >&2
+  exit 1
+fi

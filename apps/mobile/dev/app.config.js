@@ -10,5 +10,4 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: '../assets/icon.png' },
 };

@@ -1,3 +1,4 @@
+import './preview.css';
 import type { Services } from '@/application/context';
 import type { BackupFiles } from '@/services/backup-files/types';
 import type { Reminders } from '@/services/reminders';
